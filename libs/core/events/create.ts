@@ -1,0 +1,27 @@
+import { type CountdownEvent, DEFAULT_ICON } from '../../common/models/event';
+
+type Given = Pick<CountdownEvent, 'id' | 'title' | 'startAt'> &
+  Partial<CountdownEvent>;
+
+/** A new event, with the defaults for whatever is not given. */
+export function createEvent(given: Given, now: number): CountdownEvent {
+  const stamp = new Date(now).toISOString();
+  return {
+    allDay: false,
+    calendar: 'gregorian',
+    hijriDate: null,
+    repeat: 'none',
+    categoryId: null,
+    icon: DEFAULT_ICON,
+    place: null,
+    notes: '',
+    backgroundUri: null,
+    addToDeviceCalendar: false,
+    deviceCalendarEventId: null,
+    createdAt: stamp,
+    updatedAt: stamp,
+    reminders: [],
+    checklist: [],
+    ...given,
+  };
+}

@@ -1,0 +1,12 @@
+import { idSchema } from '../../common/models/fields';
+
+export const LINK_PREFIX = 'daymoon://';
+const EVENT_PREFIX = `${LINK_PREFIX}event/`;
+
+export const eventLink = (id: string) => EVENT_PREFIX + id;
+
+/** The event that a link names, or null when it names none. */
+export function eventIdFromLink(url: string): string | null {
+  const id = url.startsWith(EVENT_PREFIX) && url.slice(EVENT_PREFIX.length);
+  return idSchema.safeParse(id).data ?? null;
+}
