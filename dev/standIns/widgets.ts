@@ -1,5 +1,6 @@
 import type { WidgetData } from '../../libs/common/models/widget';
 import type { WidgetHost } from '../../libs/common/services/widgets';
+import { createObservable } from './observable';
 
 export interface WidgetsStandIn extends WidgetHost {
   /** What was last published, as a widget would read it back. */
@@ -8,17 +9,10 @@ export interface WidgetsStandIn extends WidgetHost {
 }
 
 export function createWidgetsStandIn(): WidgetsStandIn {
-  const listeners = new Set<() => void>();
-  let stored: WidgetData | null = null;
+  const { get, set, subscribe } = createObservable<WidgetData | null>(null);
   return {
-    async publish(data) {
-      stored = JSON.parse(JSON.stringify(data));
-      listeners.forEach(listener => listener());
-    },
-    data: () => stored,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    publish: async data => set(JSON.parse(JSON.stringify(data))),
+    data: get,
+    subscribe,
   };
 }
