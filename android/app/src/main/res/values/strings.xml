@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Daymoon</string>
+    <string name="app_name" translatable="false">Daymoon</string>
 </resources>

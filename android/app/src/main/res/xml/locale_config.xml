@@ -1,0 +1,31 @@
+<?xml version="1.0" encoding="utf-8"?>
+<locale-config xmlns:android="http://schemas.android.com/apk/res/android">
+    <locale android:name="en" />
+    <locale android:name="ar" />
+    <locale android:name="fa" />
+    <locale android:name="ur" />
+    <locale android:name="he" />
+    <locale android:name="tr" />
+    <locale android:name="id" />
+    <locale android:name="ms" />
+    <locale android:name="bn" />
+    <locale android:name="hi" />
+    <locale android:name="sw" />
+    <locale android:name="fr" />
+    <locale android:name="de" />
+    <locale android:name="es" />
+    <locale android:name="pt" />
+    <locale android:name="it" />
+    <locale android:name="nl" />
+    <locale android:name="sv" />
+    <locale android:name="pl" />
+    <locale android:name="ru" />
+    <locale android:name="uk" />
+    <locale android:name="el" />
+    <locale android:name="zh-Hans" />
+    <locale android:name="zh-Hant" />
+    <locale android:name="ja" />
+    <locale android:name="ko" />
+    <locale android:name="th" />
+    <locale android:name="vi" />
+</locale-config>
