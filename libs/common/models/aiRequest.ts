@@ -1,4 +1,5 @@
 import type { ChatMessage } from './assistant';
+import type { LanguageCode } from './settings';
 
 /** All that a request may say about an event. */
 export interface EventSummary {
@@ -36,8 +37,7 @@ export type DraftSource =
 export type ChatTurn = Pick<ChatMessage, 'role' | 'text'>;
 
 export interface InLanguage {
-  /** A BCP 47 tag. */
-  language: string;
+  language: LanguageCode;
 }
 
 export interface Dated extends InLanguage {

@@ -12,3 +12,7 @@ export class AiError extends Error {
 
 export const failureOf = (error: unknown): AiFailure =>
   error instanceof AiError ? error.failure : 'invalid';
+
+/** The three failures that the user sees as one. */
+export const isUnreadable = (failure: AiFailure) =>
+  failure === 'invalid' || failure === 'refused' || failure === 'timeout';
