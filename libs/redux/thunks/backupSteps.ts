@@ -1,0 +1,39 @@
+import type { FileStore, OnProgress } from '../../common/services/files';
+import { BackupError, type BackupProblem } from '../../core/backup/problem';
+
+export type BackupFailure = { status: 'failed'; problem: BackupProblem };
+
+/** With less than this left, a failed write is put down to the disk. */
+const NEARLY_FULL_BYTES = 1024 ** 2;
+
+/** Reports a step's progress as the stretch of the whole job that it fills. */
+export const stretch =
+  (onProgress: OnProgress | undefined, from: number, to: number): OnProgress =>
+  fraction =>
+    onProgress?.(from + (to - from) * fraction);
+
+export async function requireSpace(files: FileStore, bytes: number) {
+  if ((await files.freeSpace()) < bytes + NEARLY_FULL_BYTES) {
+    throw new BackupError({ kind: 'diskFull' });
+  }
+}
+
+/** What is left stays in the cache, until the next backup or the system clears it. */
+export const tidy = (files: FileStore, path: string) =>
+  files.remove(path).catch(() => {});
+
+/** Names the cause of an error. `otherwise` is what the failing step suggests. */
+export async function failureOf(
+  error: unknown,
+  files: FileStore,
+  otherwise: 'damaged' | 'failed' = 'failed',
+): Promise<BackupFailure> {
+  if (error instanceof BackupError) {
+    return { status: 'failed', problem: error.problem };
+  }
+  // Android's errors name a full disk. Those of iOS are vague, or translated.
+  const full =
+    String(error).includes('ENOSPC') ||
+    (await files.freeSpace().catch(() => Infinity)) < NEARLY_FULL_BYTES;
+  return { status: 'failed', problem: { kind: full ? 'diskFull' : otherwise } };
+}
