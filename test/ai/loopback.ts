@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
+// eslint-disable-next-line @react-native/no-deep-imports -- a phone has it as a global, and Jest does not
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 
 /** A server on this machine that records requests and answers as it is told. */

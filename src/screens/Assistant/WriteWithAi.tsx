@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import type { CountdownEvent } from '../../../libs/common/models/event';
+import { Wrap } from '../../../libs/components/Wrap/Wrap';
+import { eventRequest } from '../../../libs/redux/ai/requests';
+import { useAppSelector } from '../../../libs/redux/hooks';
+import { sendReminderMessage } from '../../../libs/redux/thunks/ai';
+import { AiPill } from './Controls/AiPill';
+import { useReview } from './Review/useReview';
+
+interface WriteWithAiProps {
+  event: CountdownEvent;
+  onMessage(text: string): void;
+}
+
+export function WriteWithAi({ event, onMessage }: WriteWithAiProps) {
+  const { t } = useTranslation();
+  const consent = useAppSelector(state => state.settings.aiConsent);
+  const { review, reviewSheet } = useReview();
+
+  async function write() {
+    const message = await review({
+      build: withNotes => eventRequest('reminder', event, withNotes),
+      send: sendReminderMessage,
+    });
+    if (message !== null) {
+      onMessage(message);
+    }
+  }
+
+  return (
+    consent && (
+      <Wrap>
+        <AiPill
+          icon="sparkles"
+          label={t('ai.write')}
+          onPress={write}
+          testID="ai-write"
+        />
+        {reviewSheet}
+      </Wrap>
+    )
+  );
+}
