@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { EventPrefill } from './models/event';
+import type { PickedFile } from './services/files';
 
 export type TabRoutes = {
   Home: undefined;
@@ -11,6 +12,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Onboarding: undefined;
+  NotificationRequest: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Detail: { id: string };
   /** Edits `id`, or starts a new event from `prefill`. */
@@ -20,7 +22,7 @@ export type StackRoutes = {
   Categories: undefined;
   Occasions: undefined;
   ReminderCheck: undefined;
-  CalendarImport: undefined;
+  CalendarImport: { file: PickedFile };
   WidgetGuide: undefined;
   AiProvider: undefined;
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { DEFAULT_ICON } from './event';
 import { idSchema } from './fields';
 
 export const categorySchema = z.object({
@@ -72,3 +73,9 @@ export const builtInKeyOf = (categoryId: string | null) =>
   BUILT_IN_CATEGORY_KEYS.find(
     key => BUILT_IN_CATEGORIES[key].id === categoryId,
   );
+
+/** The icon that an event in this category starts with. */
+export function suggestedIcon(categoryId: string | null) {
+  const key = builtInKeyOf(categoryId);
+  return key ? BUILT_IN_CATEGORIES[key].icon : DEFAULT_ICON;
+}

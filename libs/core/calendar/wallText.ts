@@ -25,3 +25,7 @@ export const timeText = (minute: number) =>
 /** `YYYY-MM-DDTHH:mm`, the form of `startAt`. */
 export const startAtText = (day: Day, minute: number) =>
   `${dateText(day)}T${timeText(minute)}`;
+
+/** `YYYY-MM-DD`, whether or not the date exists. */
+export const ymdText = ({ y, m, d }: Ymd) =>
+  `${String(y).padStart(4, '0')}-${twoDigits(m)}-${twoDigits(d)}`;

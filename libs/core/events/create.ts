@@ -25,3 +25,23 @@ export function createEvent(given: Given, now: number): CountdownEvent {
     ...given,
   };
 }
+
+/** A copy with ids of its own, which will get its own calendar entry. */
+export function copyEvent(
+  event: CountdownEvent,
+  now: number,
+  newId: () => string,
+): CountdownEvent {
+  const id = newId();
+  const stamp = new Date(now).toISOString();
+  const adopt = <Part>(part: Part) => ({ ...part, id: newId(), eventId: id });
+  return {
+    ...event,
+    id,
+    deviceCalendarEventId: null,
+    createdAt: stamp,
+    updatedAt: stamp,
+    reminders: event.reminders.map(adopt),
+    checklist: event.checklist.map(adopt),
+  };
+}
