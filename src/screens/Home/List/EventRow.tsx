@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Divider } from '../../../../libs/components/Divider/Divider';
+import { EventTile } from '../../../../libs/components/EventTile/EventTile';
+import { Label } from '../../../../libs/components/Label/Label';
+import { Touchable } from '../../../../libs/components/Touchable/Touchable';
+import type { AgendaItem } from '../../../../libs/core/agenda/agenda';
+import { useLocale } from '../../../../libs/providers/locale';
+import { ShortCountdown } from '../ShortCountdown';
+import { useLiveItem } from '../useLiveItem';
+import { useStyles } from './style';
+
+export const EventRow = memo(({ item }: { item: AgendaItem }) => {
+  const styles = useStyles();
+  const { pair } = useLocale();
+  const { countdown, when, age, press } = useLiveItem(item);
+  return (
+    <Touchable {...press} style={styles.row} testID="event-row">
+      <Divider inset={66} />
+      <EventTile event={item.event} size={40} />
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <Label variant="headline" numberOfLines={2}>
+            {item.event.title}
+          </Label>
+          <Label variant="caption" tone="secondary">
+            {pair(when, age)}
+          </Label>
+        </View>
+        <ShortCountdown countdown={countdown} />
+      </View>
+    </Touchable>
+  );
+});
