@@ -1,3 +1,5 @@
+import type { Accent, LanguageCode } from './settings';
+
 export const WIDGET_DATA_VERSION = 1;
 export const WIDGET_STYLES = ['light', 'dark'] as const;
 
@@ -5,7 +7,7 @@ export const WIDGET_STYLES = ['light', 'dark'] as const;
 export const WIDGET_ROWS = { small: 1, medium: 3 } as const;
 
 /** Where a date goes in one of `WidgetData.times`. */
-export const DATE_SLOT = '{date}';
+export const DATE_SLOT = '{}';
 
 export type WidgetStyle = (typeof WIDGET_STYLES)[number];
 export type WidgetSize = keyof typeof WIDGET_ROWS;
@@ -51,8 +53,9 @@ export interface WidgetEvent {
  */
 export interface WidgetData {
   version: typeof WIDGET_DATA_VERSION;
-  language: string;
+  language: LanguageCode;
   rtl: boolean;
+  accent: Accent;
   /** The first and last day on which a widget may count from this data. */
   firstDay: number;
   lastDay: number;
@@ -61,13 +64,14 @@ export interface WidgetData {
   palettes: Record<WidgetStyle, WidgetPalette>;
   emptyText: string;
   expiredText: string;
+  /** The language's comma. */
+  separator: string;
   /** "Today" or "3 days", by the calendar days left. */
   counts: Record<number, string>;
-  /** "{date}, 11:41", by the minute. */
+  /** "{}, 11:41", by the minute. */
   times: Record<number, string>;
   tiles: WidgetTile[];
   dates: WidgetDate[];
-  /** Of two that start together, the earlier in this list shows first. */
   events: WidgetEvent[];
 }
 
@@ -77,10 +81,20 @@ export interface WidgetRow {
   tile: WidgetTile;
   count: string;
   when: string;
+  /** The whole row, for a screen reader. */
+  spoken: string;
 }
 
 /** What the widgets show at one moment: rows, or else the message. */
 export interface WidgetFace {
   rows: WidgetRow[];
   message: string;
+}
+
+/** All that is needed to draw one widget. */
+export interface WidgetScene {
+  data: WidgetData;
+  face: WidgetFace;
+  size: WidgetSize;
+  look: WidgetStyle;
 }

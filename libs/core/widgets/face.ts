@@ -4,10 +4,9 @@ import {
   type WidgetDate,
   type WidgetEvent,
   type WidgetFace,
-  type WidgetRow,
 } from '../../common/models/widget';
-import { type At, todayOf, toInstant } from '../calendar/zone';
-import { createSoonest } from './soonest';
+import { type At, todayOf, toInstant, type WallTime } from '../calendar/zone';
+import { keepIfSoonest } from './soonest';
 
 /**
  * What the widgets show at a moment, read from their data alone.
@@ -26,30 +25,36 @@ export function faceAt(data: WidgetData, at: At): WidgetFace {
       ? day < today
       : toInstant(day, minute, at.zone) < at.now;
 
-  const soonest = createSoonest<[WidgetEvent, WidgetDate]>();
+  const soonest: (WallTime & { event: WidgetEvent; date: WidgetDate })[] = [];
   for (const event of data.events) {
     let date: WidgetDate | null = data.dates[event.date];
     while (date && isOver(event, date)) {
       date = date.next === undefined ? null : data.dates[date.next];
     }
     if (date) {
-      soonest.offer([event, date], date.day, event.minute);
+      keepIfSoonest(soonest, {
+        event,
+        date,
+        day: date.day,
+        minute: event.minute ?? 0,
+      });
     }
   }
 
-  const rows = soonest.items().map(([{ id, title, tile, minute }, date]) => ({
-    link: data.linkPrefix + id,
-    title,
-    tile: data.tiles[tile],
-    count: data.counts[Math.max(0, date.day - today)],
-    when:
+  const rows = soonest.map(({ event: { id, title, tile, minute }, date }) => {
+    const count = data.counts[Math.max(0, date.day - today)];
+    const when =
       minute === undefined
         ? date.text
-        : data.times[minute].replace(DATE_SLOT, date.text),
-  }));
+        : data.times[minute].replace(DATE_SLOT, date.text);
+    return {
+      link: data.linkPrefix + id,
+      title,
+      tile: data.tiles[tile],
+      count,
+      when,
+      spoken: [title, count, when].join(data.separator),
+    };
+  });
   return { rows, message: data.emptyText };
 }
-
-/** A row as a screen reader says it. */
-export const spokenRow = ({ title, count, when }: WidgetRow) =>
-  [title, count, when].join(', ');

@@ -1,3 +1,4 @@
+import { anId } from '../../../test/support/records';
 import { gregorianToDay } from '../calendar/days';
 import { startAtText } from '../calendar/wallText';
 import { OUTLOOK_DAYS, outlookOf } from './outlook';
@@ -6,6 +7,7 @@ const at = { now: Date.parse('2027-01-07T09:41Z'), zone: 'UTC' };
 const today = gregorianToDay(2027, 1, 7);
 
 const schedule = (inDays, minute, repeat = 'none') => ({
+  id: anId(),
   startAt: startAtText(today + inDays, minute),
   allDay: false,
   calendar: 'gregorian',

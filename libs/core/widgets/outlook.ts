@@ -1,9 +1,8 @@
 import type { CalendarSystem, Schedule } from '../../common/models/event';
-import { WIDGET_ROWS } from '../../common/models/widget';
 import type { Day } from '../calendar/days';
 import { dayOnOrAfter, type Series, seriesOf } from '../calendar/series';
-import { type At, todayOf } from '../calendar/zone';
-import { createSoonest } from './soonest';
+import { type At, todayOf, type WallTime } from '../calendar/zone';
+import { keepIfSoonest } from './soonest';
 
 /** How long the widgets keep counting with the app unopened. */
 export const OUTLOOK_DAYS = 400;
@@ -13,7 +12,6 @@ const TRAVEL_DAYS = 2;
 
 interface Link {
   day: Day;
-  calendar: CalendarSystem;
   next?: number;
 }
 
@@ -34,29 +32,27 @@ export interface Outlook<Event> {
   counts: Set<number>;
 }
 
-/**
- * Series with the same pattern go on alike from any day that they share, so
- * their chains merge. A thousand daily events cost one year of dates.
- */
+/** Series with the same pattern go on alike from any day that they share. */
+function patternOf({ repeat, dayOfMonth }: Series, calendar: CalendarSystem) {
+  const byMonth = repeat === 'monthly' || repeat === 'yearly';
+  return byMonth ? repeat + calendar + dayOfMonth : repeat;
+}
+
+/** Chains of one pattern merge, so a thousand daily events cost one year of dates. */
 function createChains(lastDay: Day) {
   const dates: Link[] = [];
   const patterns = new Map<string, Map<Day, number>>();
 
-  function linksOf({ repeat, dayOfMonth }: Series, calendar: CalendarSystem) {
-    const byMonth = repeat === 'monthly' || repeat === 'yearly';
-    const pattern = calendar + repeat + (byMonth ? dayOfMonth : '');
-    const links = patterns.get(pattern) ?? new Map<Day, number>();
-    patterns.set(pattern, links);
-    return links;
-  }
-
   /** The chain runs to the first date after `lastDay`. Returns its start. */
   function add(series: Series, calendar: CalendarSystem, start: Day) {
-    const links = linksOf(series, calendar);
+    const pattern = patternOf(series, calendar);
+    const links = patterns.get(pattern) ?? new Map<Day, number>();
+    patterns.set(pattern, links);
+
     const head = links.get(start) ?? dates.length;
     let day: Day | null = start;
     while (day !== null && !links.has(day)) {
-      const link: Link = { day, calendar };
+      const link: Link = { day };
       links.set(day, dates.push(link) - 1);
       day = day > lastDay ? null : dayOnOrAfter(series, day + 1);
       if (day !== null) {
@@ -96,45 +92,47 @@ function countsOf(outlook: Omit<Outlook<unknown>, 'counts'>) {
   return counts;
 }
 
+interface Candidate<Event> extends WallTime {
+  event: Event;
+  series: Series;
+}
+
 /** One pass over the events. Those that no widget could show are left out. */
-export function outlookOf<Event extends Schedule>(
+export function outlookOf<Event extends Schedule & { id: string }>(
   events: readonly Event[],
   at: At,
 ): Outlook<Event> {
   const today = todayOf(at);
   const firstDay = today - TRAVEL_DAYS;
   const lastDay = today + OUTLOOK_DAYS;
-  const { dates, add } = createChains(lastDay);
-  const chosen: Chosen<Event>[] = [];
-  const alike = new Map<string, number>();
-  // None of these passes in time, so only the first few can ever show.
-  const distant = createSoonest<[Event, Series, Day]>();
 
-  function choose(event: Event, series: Series, day: Day) {
-    const date = add(series, event.calendar, day);
-    const minute = event.allDay ? undefined : series.minute;
-    // Events that always start together hide all but the first few of them.
-    const starts = `${date} ${minute}`;
-    const ahead = alike.get(starts) ?? 0;
-    if (ahead < WIDGET_ROWS.medium) {
-      alike.set(starts, ahead + 1);
-      chosen.push({ event, date, minute });
-    }
-  }
-
+  // Rivals never change places, so only the first few can ever show: events
+  // that always start together, and those that don't pass in time.
+  const rivals = new Map<string, Candidate<Event>[]>();
   for (const event of events) {
     const series = seriesOf(event, at.hijriShift);
     // A clock change can carry the day before's start across midnight.
     const day = dayOnOrAfter(series, firstDay - 1);
-    if (day !== null && day > lastDay) {
-      const minute = event.allDay ? undefined : series.minute;
-      distant.offer([event, series, day], day, minute);
-    } else if (day !== null) {
-      choose(event, series, day);
+    if (day !== null) {
+      const { minute } = series;
+      const key =
+        day > lastDay
+          ? 'distant'
+          : `${patternOf(series, event.calendar)} ${day} ${event.allDay || minute}`;
+      const kept = rivals.get(key) ?? [];
+      rivals.set(key, kept);
+      keepIfSoonest(kept, { event, series, day, minute });
     }
   }
-  distant.items().forEach(item => choose(...item));
 
+  const { dates, add } = createChains(lastDay);
+  const chosen = [...rivals.values()]
+    .flat()
+    .map(({ event, series, day, minute }) => ({
+      event,
+      date: add(series, event.calendar, day),
+      minute: event.allDay ? undefined : minute,
+    }));
   const outlook = { firstDay, lastDay, dates, chosen };
   return { ...outlook, counts: countsOf(outlook) };
 }
