@@ -1,0 +1,12 @@
+import { Linking } from 'react-native';
+import type { Links } from '../common/services/system';
+
+export const links: Links = {
+  initial: () => Linking.getInitialURL(),
+  onOpen(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) =>
+      listener(url),
+    );
+    return () => subscription.remove();
+  },
+};
