@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import type { GradientProps } from '../../libs/common/services/views';
+
+export function Gradient({
+  colors,
+  locations,
+  start = { x: 0.5, y: 0 },
+  end = { x: 0.5, y: 1 },
+  style,
+}: GradientProps) {
+  const angle = Math.atan2(end.x - start.x, start.y - end.y);
+  const stops = colors.map((color, index) =>
+    locations ? `${color} ${locations[index] * 100}%` : color,
+  );
+  const backgroundImage = `linear-gradient(${angle}rad, ${stops.join()})`;
+  return (
+    <View style={style}>
+      <div className="gradient" style={{ backgroundImage }} />
+    </View>
+  );
+}
