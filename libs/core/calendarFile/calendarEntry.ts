@@ -14,7 +14,7 @@ import {
   wallOf,
 } from './stamp';
 
-/** Outlook may write an all-day event as a midnight, which in UTC lies either side of its date. */
+/** An all-day event may be written as a midnight, which in UTC lies either side of its date. */
 const asDate = (stamp: Stamp): Stamp => ({
   ...stamp,
   day: stamp.zone === 'UTC' ? Math.round(wallOf(stamp) / DAY) : stamp.day,
@@ -50,7 +50,8 @@ export function readEvent(
 
   const allDay =
     !start.dateOnly &&
-    keywordOf(block, 'X-MICROSOFT-CDO-ALLDAYEVENT') === 'TRUE';
+    (property.type === 'date' ||
+      keywordOf(block, 'X-MICROSOFT-CDO-ALLDAYEVENT') === 'TRUE');
   const clock = makeClock(block, allDay ? asDate(start) : start);
   const { schedule, changes } = readSchedule(block, clock, moved);
   // The change of zone can carry the first or last day out of range.

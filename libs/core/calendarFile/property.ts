@@ -6,6 +6,8 @@ import { type Block, type PropertyName, QUOTED_PRINTABLE } from './blocks';
 export interface Property {
   /** By lower-case name. */
   params: Partial<Record<string, string>>;
+  /** What its VALUE parameter says, in lower case. */
+  type?: string;
   /** Unescaped. A list or a structured name has several. */
   values: string[];
 }
@@ -76,8 +78,8 @@ function parse(line: string): Property {
         .replace(UNQUOTED_HEAD, head => head.replace(NAMELESS_PARAM, ''))
         .replace(UNQUOTED_ZONE, '$1"$2"');
     }
-    const [, params, , ...values] = ICAL.parse.property(decoded, DESIGN);
-    return { params, values: values.flat() };
+    const [, params, type, ...values] = ICAL.parse.property(decoded, DESIGN);
+    return { params, type, values: values.flat() };
   } catch {
     return { params: {}, values: [UNREADABLE] };
   }

@@ -33,6 +33,7 @@ test.each([
   ],
   [';TZID=GMT+05:30:20270614T160000', '2027-06-14T12:30'],
   [';TZID=Etc/GMT+5:20270614T090000', '2027-06-14T16:00'],
+  [';VALUE=DATE:20270614T000000Z', '2027-06-14T00:00'],
   [';VALUE=DATE;TZID=Pacific/Auckland:20270614', '2027-06-14T00:00'],
 ])('in Berlin, DTSTART%s is %s', (rest, startAt) => {
   expect(readLines(`DTSTART${rest}`)).toMatchObject({ startAt, changes: [] });
