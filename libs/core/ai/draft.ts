@@ -12,10 +12,9 @@ import type {
 } from '../../common/models/event';
 import { dateToDay, dayToDate, monthLength } from '../calendar/months';
 import { type DateProblem, dateProblem } from '../calendar/validate';
-import { parseTime, startAtText } from '../calendar/wallText';
+import { parseTime, startAtText, ymdText } from '../calendar/wallText';
 import { type At, todayOf } from '../calendar/zone';
 import { clip } from '../text/clip';
-import { ymdText } from './payload';
 
 type Draft = AiReply<'draft'>;
 

@@ -4,11 +4,11 @@ import type {
   Today,
 } from '../../common/models/aiRequest';
 import { AI_LIMITS, type ChatMessage } from '../../common/models/assistant';
-import type { EventRecord, Ymd } from '../../common/models/event';
+import type { EventRecord } from '../../common/models/event';
 import { weekdayOf } from '../calendar/days';
 import { dayToDate } from '../calendar/months';
 import { currentOccurrence } from '../calendar/occurrence';
-import { dateText, startAtText } from '../calendar/wallText';
+import { dateText, startAtText, ymdText } from '../calendar/wallText';
 import { type At, todayOf, toWallTime } from '../calendar/zone';
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
@@ -18,12 +18,6 @@ export interface SummaryOptions {
   withNotes: boolean;
   categoryName(id: string | null): string | null;
 }
-
-/** `YYYY-MM-DD`, whether or not the date exists. */
-export const ymdText = ({ y, m, d }: Ymd) =>
-  [y, m, d]
-    .map((part, index) => String(part).padStart(index ? 2 : 4, '0'))
-    .join('-');
 
 export function describeToday(at: At): Today {
   const { day, minute } = toWallTime(at.now, at.zone);

@@ -48,14 +48,20 @@ const untilEnded =
       );
       const stops = [
         system.onBackground(() => end(true)),
-        subscribe(() => getState().settings.aiConsent || end(false)),
+        subscribe(checkConsent),
       ];
       function end(keep: boolean) {
         clearTimeout(timer);
         stops.forEach(stop => stop());
         resolve(keep);
       }
+      function checkConsent() {
+        if (!getState().settings.aiConsent) {
+          end(false);
+        }
+      }
       onStart({ startedAt, end });
+      checkConsent();
     });
 
 /** Records, lends the recording to `onRecorded`, and then deletes its file. */

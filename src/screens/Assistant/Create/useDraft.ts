@@ -24,9 +24,12 @@ export function useDraft() {
     if (issue.problem === 'missing') {
       return t('ai.create.noDate');
     }
-    return t(`editor.errors.${issue.problem}`, {
-      date: locale.digits(ymdText(issue.date)),
-      ...YEAR_RANGE[issue.calendar],
+    const { problem, calendar, date } = issue;
+    // The Gregorian formatter would carry 30 February over into March.
+    const inWords = calendar === 'hijri' && date.m >= 1 && date.m <= 12;
+    return t(`editor.errors.${problem}`, {
+      date: inWords ? locale.hijriDate(date) : locale.digits(ymdText(date)),
+      ...YEAR_RANGE[calendar],
     });
   }
 
