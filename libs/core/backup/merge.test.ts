@@ -127,6 +127,19 @@ describe.each(['merge', 'replace'])('a %s', mode => {
     expect(summary.photoMissing).toBe(1);
   });
 
+  test('brings back a photo that an earlier import lacked', () => {
+    const whole = anEvent({ backgroundUri: 'a.jpg' });
+    const phone = { events: [{ ...whole, backgroundUri: null }] };
+    const { data, summary } = plan(
+      mode,
+      phone,
+      { events: [whole] },
+      { 'a.jpg': 'a.jpg' },
+    );
+    expect(data.events).toEqual([whole]);
+    expect(summary).toEqual({ ...NOTHING, updated: 1 });
+  });
+
   test('clears a category that does not exist', () => {
     const events = [anEvent({ categoryId: anId() })];
     expect(plan(mode, {}, { events }).data.events[0].categoryId).toBeNull();

@@ -82,12 +82,15 @@ export function planImport(
     const newerBy = own
       ? Date.parse(event.updatedAt) - Date.parse(own.updatedAt)
       : Infinity;
-    if (merging && newerBy <= 0) {
+    const adopted = adopt(event, own);
+    // A tie still differs where an earlier import came without the photo.
+    const same =
+      newerBy === 0 && !(adopted.backgroundUri && !own?.backgroundUri);
+    if (merging && (same || newerBy < 0)) {
       continue;
     }
-    const adopted = adopt(event, own);
     events.set(event.id, adopted);
-    if (newerBy !== 0) {
+    if (!same) {
       counts[own ? 'updated' : 'added']++;
     }
     if (event.backgroundUri && !adopted.backgroundUri) {

@@ -12,8 +12,12 @@ export const stretch =
   fraction =>
     onProgress?.(from + (to - from) * fraction);
 
+/** A phone that will not say is given the benefit of the doubt. */
+const lacksSpace = async (files: FileStore, bytes = 0) =>
+  (await files.freeSpace().catch(() => Infinity)) < bytes + NEARLY_FULL_BYTES;
+
 export async function requireSpace(files: FileStore, bytes: number) {
-  if ((await files.freeSpace()) < bytes + NEARLY_FULL_BYTES) {
+  if (await lacksSpace(files, bytes)) {
     throw new BackupError({ kind: 'diskFull' });
   }
 }
@@ -32,8 +36,6 @@ export async function failureOf(
     return { status: 'failed', problem: error.problem };
   }
   // Android's errors name a full disk. Those of iOS are vague, or translated.
-  const full =
-    String(error).includes('ENOSPC') ||
-    (await files.freeSpace().catch(() => Infinity)) < NEARLY_FULL_BYTES;
+  const full = String(error).includes('ENOSPC') || (await lacksSpace(files));
   return { status: 'failed', problem: { kind: full ? 'diskFull' : otherwise } };
 }
