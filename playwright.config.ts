@@ -2,7 +2,9 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/journeys/support/browser';
 
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
-const baseURL = `http://127.0.0.1:${port}`;
+/** A preview that is already running, in place of one built for this run. */
+const running = process.env.PREVIEW_URL;
+const baseURL = running ?? `http://127.0.0.1:${port}`;
 
 export default defineConfig({
   testDir: 'test/journeys',
@@ -21,9 +23,11 @@ export default defineConfig({
     timezoneId: 'UTC',
     screenshot: 'only-on-failure',
   },
-  webServer: {
-    command: `npx vite build --logLevel error && npx vite preview --port ${port} --strictPort`,
-    url: baseURL,
-    timeout: 300_000,
-  },
+  webServer: running
+    ? undefined
+    : {
+        command: `npx vite build --logLevel error && npx vite preview --port ${port} --strictPort`,
+        url: baseURL,
+        timeout: 300_000,
+      },
 });
