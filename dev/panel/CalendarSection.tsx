@@ -43,7 +43,9 @@ export function CalendarSection({ calendar, system }: CalendarSectionProps) {
         {phone.entries.map(entry => (
           <li key={entry.id}>
             <bdi>{entry.title}</bdi> <small>{describe(entry)}</small>
-            <button onClick={() => remove(entry.id)}>Remove entry</button>
+            <div className="buttons">
+              <button onClick={() => remove(entry.id)}>Remove entry</button>
+            </div>
           </li>
         ))}
       </ul>
