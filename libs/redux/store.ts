@@ -8,7 +8,7 @@ import { startListeners } from './listeners/runner';
 import { widgetsListener } from './listeners/widgets';
 import { createEngine } from './persistence/engine';
 import { startPersistence } from './persistence/persistence';
-import { finishWork, wake } from './thunks/lifecycle';
+import { finishWork, retryStorage, wake } from './thunks/lifecycle';
 import type { Extra } from './types';
 
 /** Makes the store and starts loading it. A process has one. */
@@ -42,6 +42,7 @@ export function createStore(services: Services) {
     achievementsListener,
   ]);
   services.system.onBackground(() => store.dispatch(finishWork()));
+  services.system.onResume(() => store.dispatch(retryStorage()));
   store.dispatch(wake({ inFront: false }));
   return store;
 }

@@ -13,8 +13,6 @@ import { createWriter } from './writer';
 
 /** Each promise of a boolean says whether the work succeeded. */
 export interface Persistence {
-  /** Resolves once the stored data is in the store, however long that takes. */
-  ready: Promise<void>;
   /** Waits for the attempt under way alone. */
   whenLoaded(): Promise<boolean>;
   reload(options?: LoadOptions): Promise<boolean>;
@@ -100,7 +98,6 @@ export function startPersistence(
     });
 
   return {
-    ready,
     whenLoaded: () => Promise.race([ready.then(() => true), attempt]),
     reload: options => (attempt = loader.load(options)),
     startFresh: () => (attempt = loader.startFresh()),

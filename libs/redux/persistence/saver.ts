@@ -1,7 +1,7 @@
 import type { Snapshot } from './layout';
 import type { Writer } from './writer';
 
-/** After these, the next change, resume or tap on the banner tries again. */
+/** After these, only a change or a flush tries again. */
 export const RETRY_DELAYS_MS = [1000, 4000, 15_000, 60_000];
 
 const succeeds = (work: Promise<void>) =>

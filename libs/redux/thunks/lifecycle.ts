@@ -4,12 +4,8 @@ import type { AppThunk } from '../types';
 /** Reads the clock and the region again, which makes every listener due. */
 export const wake =
   ({ inFront }: { inFront: boolean }): AppThunk =>
-  (dispatch, getState, { services: { system }, persistence }) => {
+  (dispatch, _, { services: { system } }) => {
     dispatch(woke({ now: system.now(), region: system.region(), inFront }));
-    // The load replaces whatever the stored slices made of this visit.
-    if (inFront && getState().storage.status !== 'ready') {
-      persistence.ready.then(() => dispatch(wake({ inFront })));
-    }
   };
 
 /** Resolves when the load under way ends, to whether the data is usable. */
@@ -24,4 +20,16 @@ export const finishWork =
   async (_, __, { flush, settle }) => {
     await Promise.all([flush(), settle()]);
     await flush();
+  };
+
+/** For a return to the app, by when space may be free or a fault have passed. */
+export const retryStorage =
+  (): AppThunk =>
+  (_, getState, { persistence }) => {
+    const { problem, writeFailed } = getState().storage;
+    if (problem === 'unreadable') {
+      persistence.reload();
+    } else if (writeFailed) {
+      persistence.flush();
+    }
   };
