@@ -37,7 +37,14 @@ module.exports = {
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['@typescript-eslint', 'import', 'i18next'],
   env: { es2022: true },
-  ignorePatterns: ['/android', '/ios', '/dist', '/test-results', '/vendor'],
+  ignorePatterns: [
+    '/android',
+    '/ios',
+    '/build',
+    '/dist',
+    '/test-results',
+    '/vendor',
+  ],
   settings: { 'import/ignore': ['node_modules'] },
   rules: {
     '@typescript-eslint/no-explicit-any': 'error',
