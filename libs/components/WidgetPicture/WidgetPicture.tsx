@@ -56,8 +56,7 @@ export function WidgetPicture({
   const text = (kind: WidgetTextKind, content: string) => (
     <Text
       allowFontScaling={false}
-      adjustsFontSizeToFit={kind === 'figure' || kind === 'when'}
-      numberOfLines={kind === 'message' ? undefined : 1}
+      numberOfLines={kind === 'title' ? 1 : undefined}
       style={textStyle(data, palette, kind)}
     >
       {isolate(content, data.rtl)}

@@ -13,10 +13,10 @@ export const styles = StyleSheet.create({
     padding: WIDGET.padding,
     borderRadius: RADIUS.card,
   },
-  small: { flex: 1, alignItems: 'flex-start' },
+  small: { flexGrow: 1, alignItems: 'flex-start' },
   row: { ...INLINE, gap: WIDGET.gap, height: TOUCH },
   spacer: { flex: 1, alignItems: 'flex-start' },
-  message: { ...CENTRED, flex: 1, gap: WIDGET.gap },
+  message: { ...CENTRED, flexGrow: 1, gap: WIDGET.gap },
   glyph: { fontFamily: WIDGET.iconFont },
 });
 

@@ -7,6 +7,7 @@ import {
 } from '../../../libs/common/models/widget';
 import { Button } from '../../../libs/components/Button/Button';
 import { Group } from '../../../libs/components/Group/Group';
+import { IconButton } from '../../../libs/components/IconButton/IconButton';
 import { OptionRow } from '../../../libs/components/OptionRow/OptionRow';
 import { Page } from '../../../libs/components/Page/Page';
 import { WidgetPicture } from '../../../libs/components/WidgetPicture/WidgetPicture';
@@ -38,16 +39,19 @@ export function StyleChoice({ scene, onSave, onCancel }: StyleChoiceProps) {
   return (
     <Page
       title={t('widgets.style')}
-      leading={null}
+      leading={
+        <IconButton
+          icon="close"
+          label={t('common.cancel')}
+          onPress={onCancel}
+        />
+      }
       footer={
-        <>
-          <Button
-            label={t('common.save')}
-            busy={status === 'saving'}
-            onPress={save}
-          />
-          <Button label={t('common.cancel')} kind="plain" onPress={onCancel} />
-        </>
+        <Button
+          label={t('common.save')}
+          busy={status === 'saving'}
+          onPress={save}
+        />
       }
     >
       <View style={styles.wallpaper}>
