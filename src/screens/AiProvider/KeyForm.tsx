@@ -14,8 +14,13 @@ import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
 import { setOwnKey } from '../../../libs/redux/thunks/aiStatus';
 import { VENDORS } from './providers';
 
+interface KeyFormProps {
+  provider: KeyedProvider;
+  onSaved?(): void;
+}
+
 /** A saved key is never shown again: it can only be replaced or removed. */
-export function KeyForm({ provider }: { provider: KeyedProvider }) {
+export function KeyForm({ provider, onSaved }: KeyFormProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const dialog = useDialog();
@@ -38,6 +43,7 @@ export function KeyForm({ provider }: { provider: KeyedProvider }) {
     } else if (await store(key.data)) {
       setText('');
       toast(t('ai.provider.keySaved'));
+      onSaved?.();
     }
   }
 

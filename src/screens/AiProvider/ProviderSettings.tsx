@@ -13,7 +13,7 @@ import { ModelField } from './ModelField';
 import { providerName } from './providers';
 
 /** Fills a page, and also a sheet over a request that is waiting for a key. */
-export function ProviderSettings() {
+export function ProviderSettings({ onKeySaved }: { onKeySaved?(): void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const chosen = useAppSelector(state => state.settings.aiProvider);
@@ -47,7 +47,7 @@ export function ProviderSettings() {
       {chosen !== 'builtin' && (
         // Keyed, so that what was typed for one provider is not saved for the other.
         <Fragment key={chosen}>
-          <KeyForm provider={chosen} />
+          <KeyForm provider={chosen} onSaved={onKeySaved} />
           <Group
             padded
             title={t('ai.provider.models')}

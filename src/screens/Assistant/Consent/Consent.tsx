@@ -10,11 +10,12 @@ export function Consent() {
     <Page
       tab
       title={t('ai.title')}
-      footer={<AllowButton />}
+
       testID="ai-consent"
     >
       <Label tone="secondary">{t('ai.consent.pitch')}</Label>
       <Terms />
+      <AllowButton />
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { EventRecord } from '../../../../libs/common/models/event';
 import { EmptyState } from '../../../../libs/components/EmptyState/EmptyState';
@@ -18,7 +18,7 @@ export function EventChooser({
 }) {
   const { t, when } = useLocale();
   const [query, setQuery] = useState('');
-  const { shown, today } = useShown(useDeferredValue(query), NO_FILTER);
+  const { shown, today } = useShown(query, NO_FILTER);
   const items = useMemo(() => shown.upcoming.concat(shown.past), [shown]);
 
   return (

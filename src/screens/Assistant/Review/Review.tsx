@@ -130,8 +130,7 @@ export function Review<Request extends AiRequest, Value>({
         visible={settingUp}
         onClose={() => setSettingUp(false)}
       >
-        <ProviderSettings />
-        <Button label={t('common.done')} onPress={() => setSettingUp(false)} />
+        <ProviderSettings onKeySaved={() => setSettingUp(false)} />
       </Sheet>
     </>
   );
