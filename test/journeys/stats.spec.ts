@@ -121,3 +121,20 @@ test('the charts mirror in Arabic', async ({ app, page }) => {
     (await bar('stats-months', 0)).x,
   );
 });
+
+test('the largest total stays on one line on a small phone', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.open();
+  await page.evaluate(() => window.dev.fillTo(10_000));
+  await page.getByTestId('tab-stats').click();
+  const heightOf = (figure: string) =>
+    page
+      .getByTestId('stats-totals')
+      .getByText(figure, { exact: true })
+      .evaluate(text => text.clientHeight);
+
+  expect(await heightOf('10,000')).toBe(await heightOf('1'));
+});

@@ -1,15 +1,19 @@
-import { View, type ViewProps } from 'react-native';
+import type { PropsWithChildren } from 'react';
 import { Group } from '../../../libs/components/Group/Group';
 import { Label } from '../../../libs/components/Label/Label';
 
-/** To a screen reader a chart is a list, with an item for each bar. */
-export function ChartCard({ title, ...list }: ViewProps & { title: string }) {
+interface ChartCardProps extends PropsWithChildren {
+  title: string;
+  testID: string;
+}
+
+export function ChartCard({ title, testID, children }: ChartCardProps) {
   return (
-    <Group padded>
+    <Group padded testID={testID}>
       <Label role="heading" variant="headline">
         {title}
       </Label>
-      <View {...list} role="list" />
+      {children}
     </Group>
   );
 }

@@ -29,12 +29,15 @@ export const Totals = memo(({ events, streak, at }: TotalsProps) => {
   return (
     <View role="list" style={styles.tiles} testID="stats-totals">
       {totals.map(({ label, count }) => (
-        <Tile key={label} label={locale.list([label, locale.number(count)])}>
+        <Tile
+          key={label}
+          label={locale.list([label, locale.number(count)])}
+          style={styles.total}
+        >
           <Label
             variant={events.length < 1000 ? 'largeTitle' : 'title'}
             weight="semibold"
             tone="accent"
-            tabular
           >
             {locale.number(count)}
           </Label>
