@@ -56,3 +56,7 @@ body {
   border-radius: 3px;
   background: #fff;
 }
+
+.wide .notification-banner {
+  top: 47px;
+}

@@ -27,7 +27,6 @@
     font:
       20px Inter-ExtraBold,
       sans-serif;
-    font-variant-numeric: tabular-nums;
   }
 
   section {

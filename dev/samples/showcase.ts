@@ -7,7 +7,7 @@ import type {
   CountdownEvent,
   EventRecord,
 } from '../../libs/common/models/event';
-import { type Day, gregorianToDay } from '../../libs/core/calendar/days';
+import { DAY, type Day, gregorianToDay } from '../../libs/core/calendar/days';
 import { dateToDay, dayToDate } from '../../libs/core/calendar/months';
 import { dateText } from '../../libs/core/calendar/wallText';
 import { type At, todayOf } from '../../libs/core/calendar/zone';
@@ -96,7 +96,7 @@ function samples(today: Day, photos: ShowcasePhotos): Sample[] {
   ];
 }
 
-function toEvent(sample: Sample, now: number) {
+function toEvent(sample: Sample, createdAt: number) {
   const { category, day, time, remind, tasks = [], ...fields } = sample;
   const eventId = uuid();
   return createEvent(
@@ -124,13 +124,15 @@ function toEvent(sample: Sample, now: number) {
       })),
       ...fields,
     },
-    now,
+    createdAt,
   );
 }
 
-/** A few events that one person might keep, dated from `at`. */
+/** A few events that one person might keep, made in the months before `at`. */
 export const showcaseEvents = (
   at: At,
   photos: ShowcasePhotos,
 ): CountdownEvent[] =>
-  samples(todayOf(at), photos).map(sample => toEvent(sample, at.now));
+  samples(todayOf(at), photos).map((sample, index) =>
+    toEvent(sample, at.now - (index + 1) * 17 * DAY),
+  );
