@@ -119,9 +119,7 @@ test('an invalid record is reported, and can be exported then or later', async (
   const records = [
     { source: 'events', value: { ...bad, startAt: '2027-02-30T10:00' } },
   ];
-  expect(
-    await exported(page, button(banner, 'Export damaged records')),
-  ).toEqual(records);
+  expect(await exported(page, button(banner, 'Export'))).toEqual(records);
   await button(banner, 'Close').click();
   await app.restart();
   await expect(banner).toBeHidden();

@@ -47,7 +47,7 @@ export function StorageBanner() {
       text={t('recovery.setAside', { count })}
       actions={[
         {
-          label: t('recovery.exportSetAside'),
+          label: t('recovery.export'),
           onPress: () => run(exportSetAside()),
         },
         {

@@ -3,5 +3,5 @@ import { COLUMN, SPACE } from '../../../libs/styles/metrics';
 
 export const useStyles = themedStyles(theme => ({
   strip: { zIndex: 1, backgroundColor: theme.background },
-  column: { ...COLUMN, paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
+  column: { ...COLUMN, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
 }));
