@@ -1,6 +1,6 @@
 import { LIMITS } from '../../common/limits';
 import type { Alarm, Ring } from '../../common/models/alarms';
-import type { CountdownEvent } from '../../common/models/event';
+import type { CountdownEvent, Reminder } from '../../common/models/event';
 import { DAY, HOUR } from '../calendar/days';
 import { type At, todayOf } from '../calendar/zone';
 import { alarmOf, basisOf, type Wording } from './alarm';
@@ -68,10 +68,10 @@ export function reconcileAlarms(
     shown.some(alarm => alarm.id === id && alarm.fireAt === fireAt);
 
   const arriving: string[] = [];
-  const latestMissed = new Map<string, Due>();
+  const latestMissed = new Map<Reminder, Due>();
   const allSnoozes = new Map(snoozes.map(ring => [snoozeId(ring), ring]));
   for (const alarm of [...pending].sort((a, b) => a.fireAt - b.fireAt)) {
-    const { id, reminderId, occurrence } = alarm;
+    const { id, occurrence } = alarm;
     const source = unchangedSource(alarm);
     if (!source || hasRung(alarm)) {
       continue;
@@ -81,7 +81,7 @@ export function reconcileAlarms(
       arriving.push(id);
     } else if (fate === 'missed' && !shown.some(item => item.id === id)) {
       const due = { ...source, id, occurrence, fireAt: at.now };
-      latestMissed.set(reminderId, due);
+      latestMissed.set(source.reminder, due);
     } else if (fate === 'snoozing' && !allSnoozes.has(id)) {
       // It was armed while nothing could be stored.
       allSnoozes.set(id, alarm);

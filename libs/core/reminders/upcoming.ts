@@ -80,7 +80,11 @@ export function upcomingRings(
     .slice(0, free)
     .map(({ event, reminder, bell, day, fireAt }) => {
       const occurrence = day - bell.series.shift;
-      const id = alarmId({ reminderId: reminder.id, occurrence });
+      const id = alarmId({
+        eventId: event.id,
+        reminderId: reminder.id,
+        occurrence,
+      });
       return { id, event, reminder, occurrence, fireAt };
     });
   const rings = [...snoozed, ...planned];

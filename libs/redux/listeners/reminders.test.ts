@@ -250,3 +250,23 @@ describe('while arming', () => {
     ]);
   });
 });
+
+test('events that share a reminder id, as copies in a backup can, each ring and snooze', async () => {
+  const { reminders } = atNine();
+  const phone = await phoneWith(
+    atNine({ title: 'Exam', reminders }),
+    atNine({ title: 'Copy', reminders }),
+  );
+  await phone.passTo('2027-01-08T09:00');
+  phone.runHeadless();
+  for (const { id } of [...phone.reminders.rung]) {
+    await phone.reminders.snooze(id, 10);
+  }
+  await phone.passTo('2027-01-08T09:10');
+  expect(phone.reminders.rung.map(({ title }) => title)).toEqual([
+    'Exam',
+    'Copy',
+    'Exam',
+    'Copy',
+  ]);
+});

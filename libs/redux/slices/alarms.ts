@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { alarmsSchema, type Ring } from '../../common/models/alarms';
+import { snoozeId } from '../../core/reminders/ids';
 import { dataErased } from '../actions';
 
 const initialState = alarmsSchema.parse({});
@@ -13,11 +14,7 @@ export const alarmsSlice = createSlice({
     },
     snoozeAdded(alarms, { payload: snooze }: PayloadAction<Ring>) {
       alarms.snoozes = alarms.snoozes
-        .filter(
-          ({ reminderId, occurrence }) =>
-            reminderId !== snooze.reminderId ||
-            occurrence !== snooze.occurrence,
-        )
+        .filter(ring => snoozeId(ring) !== snoozeId(snooze))
         .concat(snooze);
     },
     snoozesKept(alarms, { payload: snoozes }: PayloadAction<Ring[]>) {
