@@ -15,7 +15,7 @@ export const categoriesSlice = createSlice({
     },
     categoryDeleted: (
       categories,
-      { payload }: PayloadAction<{ id: string; updatedAt: string }>,
+      { payload }: PayloadAction<{ id: string; now: number }>,
     ) => categories.filter(({ id }) => id !== payload.id),
   },
   extraReducers: builder =>

@@ -5,6 +5,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { CountdownEvent } from '../../common/models/event';
+import { nextStamp } from '../../core/events/stamp';
 import { dataErased, dataRestored } from '../actions';
 import { categoryDeleted } from './categories';
 
@@ -47,10 +48,10 @@ export const eventsSlice = createSlice({
     builder
       .addCase(
         categoryDeleted,
-        plain((events, { id, updatedAt }) =>
+        plain((events, { id, now }) =>
           events.map(event =>
             event.categoryId === id
-              ? { ...event, categoryId: null, updatedAt }
+              ? { ...event, categoryId: null, updatedAt: nextStamp(event, now) }
               : event,
           ),
         ),

@@ -13,7 +13,6 @@ export const saveCategory =
 export const deleteCategory =
   (id: string): AppThunk<Promise<boolean>> =>
   (dispatch, _, { services, flush }) => {
-    const updatedAt = new Date(services.system.now()).toISOString();
-    dispatch(categoryDeleted({ id, updatedAt }));
+    dispatch(categoryDeleted({ id, now: services.system.now() }));
     return flush();
   };

@@ -7,6 +7,7 @@ import type {
 } from '../../common/models/event';
 import { copyEvent, createEvent } from '../../core/events/create';
 import { defaultSchedule, type EditedFields } from '../../core/events/form';
+import { nextStamp } from '../../core/events/stamp';
 import { selectAt } from '../selectors/context';
 import { selectEvent } from '../selectors/events';
 import { eventChanged, eventDeleted, eventsAdded } from '../slices/events';
@@ -43,13 +44,7 @@ export const changeEvent =
   (dispatch, getState, { services }) => {
     const event = selectEvent(getState(), id);
     if (event) {
-      // Later than the last change even if the clock was set back, so that a
-      // merge with an older backup keeps this one.
-      const stamp = Math.max(
-        services.system.now(),
-        Date.parse(event.updatedAt) + 1,
-      );
-      const updatedAt = new Date(stamp).toISOString();
+      const updatedAt = nextStamp(event, services.system.now());
       dispatch(eventChanged({ ...event, ...change(event), updatedAt }));
     }
     return dispatch(store());
