@@ -16,7 +16,9 @@ function unusedAmong(names: string[], state: RootState) {
   }
   // What was set aside has no shape to rely on, so any mention counts.
   const setAside = JSON.stringify(state.setAside);
-  return names.filter(name => !used.has(name) && !setAside.includes(name));
+  const isUsed = (name: string) => used.has(name) || setAside.includes(name);
+  // iOS lists a name with its accented letters split.
+  return names.filter(name => !isUsed(name) && !isUsed(name.normalize()));
 }
 
 /** Removes the photos that nothing uses, either on screen or in storage. */

@@ -147,3 +147,20 @@ test.each([
   expect(services.share.shared).toEqual([]);
   expect(services.files.paths('/cache')).toEqual([]);
 });
+
+test('a photo that iOS lists with its accents split is kept and exported', async () => {
+  const name = 'café أحمد.jpg'.normalize();
+  const phone = await aPhone(
+    { events: [anEvent({ backgroundUri: name })] },
+    { [name]: 'sea' },
+  );
+  const { files, share } = phone.services;
+  const { list, remove } = files;
+  files.remove = path => remove(path.normalize());
+  files.list = async dir =>
+    (await list(dir)).map(item => item.normalize('NFD'));
+
+  await phone.exportAll();
+  expect(phone.contents().photos).toEqual({ [name]: 'sea' });
+  expect(textsIn(share.shared[0].bytes)[`images/${name}`]).toBe('sea');
+});

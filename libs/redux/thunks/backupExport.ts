@@ -37,7 +37,10 @@ async function gather(
   checkLimit('backupJsonBytes', bytes);
 
   const stored = new Set(await files.list(photoDir(files)));
-  const names = photoNamesOf(data.events).filter(name => stored.has(name));
+  // iOS lists a name with its accented letters split.
+  const names = photoNamesOf(data.events).filter(
+    name => stored.has(name) || stored.has(name.normalize('NFD')),
+  );
   for (const name of names) {
     bytes += await files.size(photoPath(files, name));
   }
