@@ -31,7 +31,8 @@ export function GenerateBackground({
     if (name !== null) {
       onPhoto(name);
     }
-    return name !== null;
+    // The description stays, for another try.
+    return false;
   }
 
   return (

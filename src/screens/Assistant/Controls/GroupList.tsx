@@ -16,11 +16,10 @@ export function GroupList<Item>({ items, renderRow }: GroupListProps<Item>) {
   return (
     <View style={styles.room}>
       <View style={StyleSheet.absoluteFill}>
-        {' '}
         <LongList
           data={items}
           tabIndex={0}
-          contentContainerStyle={undefined}
+          contentContainerStyle={styles.flush}
           renderItem={({ item, index }) => (
             <GroupCell first={index === 0} last={index === items.length - 1}>
               {renderRow(item)}

@@ -9,7 +9,7 @@ interface PromptFieldProps {
   label: string;
   actionLabel: string;
   initialText?: string;
-  /** Resolves to whether the text was used. Otherwise it stays in the field. */
+  /** Resolves to whether the field should be emptied. */
   onSubmit(text: string): Promise<boolean>;
   testID: string;
 }

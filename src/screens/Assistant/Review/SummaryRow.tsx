@@ -5,13 +5,14 @@ import { TILES } from '../../../../libs/styles/theme';
 import { useSentDate } from './useSentDate';
 
 export function SummaryRow({ event }: { event: EventSummary }) {
-  const facts = useLocale().list([useSentDate(event.date), event.category]);
+  const { list, isolate } = useLocale();
+  const facts = list([useSentDate(event.date), event.category]);
   return (
     <Row
       icon="calendar"
       color={TILES.green}
       title={event.title}
-      subtitle={event.notes ? `${facts}\n${event.notes}` : facts}
+      subtitle={event.notes ? `${facts}\n${isolate(event.notes)}` : facts}
     />
   );
 }
