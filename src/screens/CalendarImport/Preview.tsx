@@ -53,7 +53,6 @@ export function Preview({ candidates, skipped }: ImportPreview) {
             onUntick={setUnticked}
           />
         }
-        getItemType={entry => ('event' in entry ? 'candidate' : 'skipped')}
         renderItem={({ item, index }) => (
           <>
             {index === firstSkipped && (
