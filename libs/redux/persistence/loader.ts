@@ -1,7 +1,7 @@
 import type { Services } from '../../common/services/services';
+import { storeFreshStart } from './freshStart';
 import { type Loaded, type LoadOptions, loadState } from './load';
 import { LoadError, type LoadProblem } from './LoadError';
-import { clearStored } from './writer';
 
 export const SLOW_LOAD_MS = 5000;
 
@@ -51,7 +51,7 @@ export function createLoader(
       return true;
     }
     clearing = clearing
-      .then(() => clearStored(storage))
+      .then(() => storeFreshStart(storage))
       .catch(error => console.warn('Storage was not emptied.', error));
     return load();
   }

@@ -21,13 +21,14 @@ async function removeAll(storage: KeyValueStore, keys: string[]) {
 }
 
 /** Empties storage. Cut short, it leaves the old state or none. */
-export async function clearStored(storage: KeyValueStore) {
+export async function clearStored(storage: KeyValueStore): Promise<Disk> {
   const keys = await storage.keys();
   await storage.set(MANIFEST_KEY, EMPTY_MANIFEST);
   await removeAll(
     storage,
     keys.filter(key => key !== MANIFEST_KEY),
   );
+  return { manifestText: EMPTY_MANIFEST, layout: {}, lastId: 0 };
 }
 
 /** Its calls must not overlap. */
