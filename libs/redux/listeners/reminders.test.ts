@@ -222,6 +222,18 @@ describe('a late alarm', () => {
 });
 
 describe('while arming', () => {
+  test.each(['setLabels', 'alarmState', 'shown'])(
+    'a failure of %s drops no reminder',
+    async call => {
+      const phone = await phoneWith();
+      jest.spyOn(console, 'warn').mockImplementation();
+      jest.spyOn(phone.reminders, call).mockRejectedValue(new Error('Busy'));
+      await phone.store.dispatch(addEvents([atNine()]));
+      await phone.settle();
+      expect(phone.pendingTimes()).toEqual(['2027-01-08T09:00']);
+    },
+  );
+
   test('one failure stops no other, and is made good on the next opening', async () => {
     const phone = await phoneWith();
     jest.spyOn(console, 'warn').mockImplementation();

@@ -42,15 +42,17 @@ async function arm(
   }
 }
 
-/** One call at a time, and one that fails keeps no other from being made. */
+/** For a call whose failure must keep no reminder from being armed. */
+function carryOn(error: unknown): undefined {
+  console.warn('A call to the notification system failed.', error);
+}
+
 async function inTurn<Item>(
   items: Item[],
   call: (item: Item) => Promise<void>,
 ) {
   for (const item of items) {
-    await call(item).catch(error =>
-      console.warn('A notification could not be changed.', error),
-    );
+    await call(item).catch(carryOn);
   }
 }
 
@@ -66,12 +68,14 @@ export const remindersListener: Listener = {
     const { reminders, system } = services;
     const before = getState().permissions;
     dispatch(alarmsChecked());
-    await reminders.setLabels(notificationLabels(selectLocale(getState())));
-    await dispatch(readNotificationPermissions());
+    await reminders
+      .setLabels(notificationLabels(selectLocale(getState())))
+      .catch(carryOn);
+    await dispatch(readNotificationPermissions()).catch(carryOn);
 
     // In this order, an alarm that rings meanwhile is neither lost nor doubled.
     const pending = await reminders.pending();
-    const shown = await reminders.shown();
+    const shown = (await reminders.shown().catch(carryOn)) ?? [];
     const state = getState();
     const { snoozes } = state.alarms;
     const outcome = reconcileAlarms(
