@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { anEvent } from '../../../test/support/records';
 import { REPLY_SCHEMAS } from '../../common/models/aiReply';
 import {
   BUILT_IN_CATEGORIES,
@@ -9,8 +10,10 @@ import {
   eventRecordSchema,
   REPEATS,
 } from '../../common/models/event';
+import { gregorianToDay } from '../calendar/days';
 import { originOf } from '../calendar/series';
 import { dateProblem } from '../calendar/validate';
+import { ageOn } from '../events/age';
 import { readDraft } from './draft';
 
 const at = { now: Date.parse('2027-01-07T12:00Z'), zone: 'UTC' };
@@ -133,4 +136,12 @@ it('never moves a date, and gives only values that an event can hold', () => {
     }),
     { seed: 6, numRuns: 400 },
   );
+});
+
+it.each([
+  [null, null],
+  [1998, 30],
+])('gives a birthday of the year %s the age %s in 2028', (year, age) => {
+  const { prefill } = read({ ...on(year, 3, 3), repeat: 'yearly' });
+  expect(ageOn(gregorianToDay(2028, 3, 3), anEvent(prefill))).toBe(age);
 });

@@ -75,5 +75,15 @@ export function readDraft(
   }
   const day = dateToDay(calendar, date, at.hijriShift);
   const startAt = startAtText(day, parseTime(time));
-  return { prefill: { ...prefill, ...schedule, startAt }, issue: null };
+  // Otherwise a birthday given without its year would soon read "Turns 1".
+  const yearUnknown = draft.repeat === 'yearly' && draft.date.year === null;
+  return {
+    prefill: {
+      ...prefill,
+      ...schedule,
+      startAt,
+      ...(yearUnknown && { yearUnknown }),
+    },
+    issue: null,
+  };
 }
