@@ -1,6 +1,7 @@
 import type { CountdownEvent } from '../../common/models/event';
 import { currentOccurrence, type Occurrence } from '../calendar/occurrence';
 import { type At, todayOf, toInstant } from '../calendar/zone';
+import { soonestFirst } from './soonestFirst';
 import { amendSorted, changedPart, type Compare } from './sortedList';
 
 export interface AgendaItem extends Occurrence {
@@ -21,12 +22,6 @@ export interface Agenda {
   /** The last instant before an occurrence ends or the day does. */
   validUntil: number;
 }
-
-export const byId: Compare<AgendaItem> = (a, b) =>
-  a.event.id < b.event.id ? -1 : 1;
-
-const soonestFirst: Compare<AgendaItem> = (a, b) =>
-  a.day - b.day || a.minute - b.minute || byId(a, b);
 
 const latestFirst: Compare<AgendaItem> = (a, b) => soonestFirst(b, a);
 

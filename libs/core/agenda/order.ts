@@ -1,5 +1,6 @@
 import type { SortOrder } from '../../common/models/settings';
-import { type AgendaItem, byId } from './agenda';
+import type { AgendaItem } from './agenda';
+import { byId } from './soonestFirst';
 import type { Compare } from './sortedList';
 
 const createdAt = new WeakMap<AgendaItem, number>();
