@@ -5,6 +5,7 @@ import {
   initialWindowMetrics,
   SafeAreaInsetsContext,
   SafeAreaProvider,
+  useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import type { Services } from '../libs/common/services/services';
@@ -15,6 +16,7 @@ import { LocaleProvider } from '../libs/providers/locale';
 import { ServicesContext } from '../libs/providers/services';
 import { AppearanceProvider } from '../libs/providers/theme';
 import type { AppStore } from '../libs/redux/store';
+import { COVER } from '../libs/styles/metrics';
 import { NavigationRoot } from './navigation/NavigationRoot';
 
 export interface AppProps {
@@ -29,12 +31,11 @@ function SafeArea({
   insets,
   children,
 }: PropsWithChildren<Pick<AppProps, 'insets'>>) {
-  return insets ? (
-    <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
-  ) : (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+  const own = useSafeAreaInsets();
+  return (
+    <SafeAreaInsetsContext value={insets ?? own}>
       {children}
-    </SafeAreaProvider>
+    </SafeAreaInsetsContext>
   );
 }
 
@@ -45,24 +46,26 @@ export function AppProviders({
   children,
 }: PropsWithChildren<AppProps>) {
   return (
-    <GestureHandlerRootView>
-      <SafeArea insets={insets}>
-        <ServicesContext value={services}>
-          <Provider store={store}>
-            <AppearanceProvider>
-              <LocaleProvider>
-                <ClockProvider>
-                  <NavigationRoot>
-                    <ToastHost>
-                      <OverlayHost>{children}</OverlayHost>
-                    </ToastHost>
-                  </NavigationRoot>
-                </ClockProvider>
-              </LocaleProvider>
-            </AppearanceProvider>
-          </Provider>
-        </ServicesContext>
-      </SafeArea>
+    <GestureHandlerRootView style={COVER}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SafeArea insets={insets}>
+          <ServicesContext value={services}>
+            <Provider store={store}>
+              <AppearanceProvider>
+                <LocaleProvider>
+                  <ClockProvider>
+                    <NavigationRoot>
+                      <ToastHost>
+                        <OverlayHost>{children}</OverlayHost>
+                      </ToastHost>
+                    </NavigationRoot>
+                  </ClockProvider>
+                </LocaleProvider>
+              </AppearanceProvider>
+            </Provider>
+          </ServicesContext>
+        </SafeArea>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

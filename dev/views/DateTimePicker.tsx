@@ -7,6 +7,9 @@ const RANGE = {
   max: `${LIMITS.lastYear}-12-31`,
 };
 
+/** A year still being typed starts with 0. One out of range is the editor's to refuse. */
+const WHOLE = /^([1-9]\d{3}-|\d\d:)/;
+
 export function DateTimePicker(props: DateTimePickerProps) {
   const { mode, value, onChange, label, locale, dark, accent } = props;
   const colors: CSSProperties = {
@@ -25,7 +28,9 @@ export function DateTimePicker(props: DateTimePickerProps) {
       defaultValue={value}
       required
       {...(mode === 'date' && RANGE)}
-      onChange={({ target }) => target.validity.valid && onChange(target.value)}
+      onChange={({ target }) =>
+        WHOLE.test(target.value) && onChange(target.value)
+      }
     />
   );
 }

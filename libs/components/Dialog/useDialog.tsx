@@ -63,7 +63,6 @@ export function useDialog() {
       });
 
     const confirm = async ({ confirmLabel, destructive, ...rest }: Question) =>
-      null !==
       (await choose({
         ...rest,
         actions: [
@@ -74,7 +73,7 @@ export function useDialog() {
             testID: 'dialog-confirm',
           },
         ],
-      }));
+      })) === 'yes';
 
     const inform = async (message: Message) => {
       await choose({

@@ -41,6 +41,7 @@ export function Input({
         FONTS[typeface][weight],
         { fontSize: size },
         rtl ? styles.rtl : styles.ltr,
+        rtl && !props.value && styles.emptyRtl,
         props.multiline && styles.multiline,
         style,
       ]}

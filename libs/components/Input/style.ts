@@ -15,6 +15,8 @@ export const useStyles = themedStyles(theme => ({
   // Unlike a Text's, a TextInput's alignment does not follow the layout.
   ltr: { textAlign: 'left' },
   rtl: { textAlign: 'right' },
+  // Typed text finds its own direction, but a placeholder is in the app's language.
+  emptyRtl: { writingDirection: 'rtl' },
   multiline: {
     minHeight: 84,
     paddingVertical: SPACE.m,

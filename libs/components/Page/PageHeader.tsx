@@ -45,11 +45,11 @@ export function PageHeader(props: PageHeaderProps) {
     </View>
   ) : (
     <View style={styles.header}>
-      <View style={styles.leading}>{leading}</View>
+      <View style={styles.side}>{leading}</View>
       <Label role="heading" variant="headline" centred style={styles.title}>
         {title}
       </Label>
-      <View style={styles.trailing}>{trailing}</View>
+      <View style={styles.side}>{trailing}</View>
     </View>
   );
 }

@@ -27,7 +27,6 @@ export const useStyles = themedStyles(theme => ({
   tabTitle: { flex: 1 },
   tabTrailing: { maxWidth: '50%' },
   header: { ...COLUMN, ...INLINE, padding: SPACE.xs },
-  leading: { flexGrow: 1, minWidth: TOUCH, alignItems: 'flex-start' },
-  title: { flexShrink: 1 },
-  trailing: { flexGrow: 1, minWidth: TOUCH, alignItems: 'flex-end' },
+  side: { minWidth: TOUCH, maxWidth: '36%' },
+  title: { flex: 1 },
 }));

@@ -19,37 +19,44 @@ const [ToastContext, useToast] =
 
 export { useToast };
 
-/** Shows short notices one after another. They never take a touch. */
+/** Shows short notices over the app. They never take a touch. */
 export function ToastHost({ children }: PropsWithChildren) {
   const theme = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [queue, setQueue] = useState<{ text: string; icon: IconName }[]>([]);
+  const [toasts, setToasts] = useState<{ text: string; icon: IconName }[]>([]);
   const show = useCallback(
-    (text: string, icon: IconName = 'checkmark-circle') =>
-      setQueue(waiting => [...waiting, { text, icon }]),
+    (text: string, icon: IconName = 'checkmark-circle') => {
+      AccessibilityInfo.announceForAccessibility(text);
+      setToasts(shown => [
+        ...shown.filter(toast => toast.text !== text),
+        { text, icon },
+      ]);
+    },
     [],
   );
-  const toast = queue.at(0);
 
   useEffect(() => {
-    if (toast) {
-      AccessibilityInfo.announceForAccessibility(toast.text);
-      const timer = setTimeout(() => setQueue(all => all.slice(1)), SHOWN_MS);
+    if (toasts.length > 0) {
+      const timer = setTimeout(() => setToasts([]), SHOWN_MS);
       return () => clearTimeout(timer);
     }
-  }, [toast]);
+  }, [toasts]);
 
   return (
     <ToastContext value={show}>
       {children}
-      {toast && (
+      {toasts.length > 0 && (
         <View style={[styles.shelf, { marginBottom: insets.bottom }]}>
           <View role="status" style={styles.toast} testID="toast">
-            <Icon name={toast.icon} color={theme.accent} />
-            <Label variant="section" style={styles.text}>
-              {toast.text}
-            </Label>
+            {toasts.map(({ text, icon }) => (
+              <View key={text} style={styles.line}>
+                <Icon name={icon} color={theme.accent} />
+                <Label variant="section" style={styles.text}>
+                  {text}
+                </Label>
+              </View>
+            ))}
           </View>
         </View>
       )}

@@ -4,14 +4,14 @@ import { INLINE, RADIUS, SPACE } from '../../styles/metrics';
 export const useStyles = themedStyles(theme => ({
   shelf: {
     position: 'absolute',
-    bottom: 88,
+    // Clear of the tab bar, and of a footer above it.
+    bottom: 140,
     start: SPACE.l,
     end: SPACE.l,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    ...INLINE,
     gap: SPACE.s,
     maxWidth: '100%',
     paddingHorizontal: SPACE.l,
@@ -22,5 +22,6 @@ export const useStyles = themedStyles(theme => ({
     backgroundColor: theme.card,
     boxShadow: '0 4px 16px #00000033',
   },
+  line: { ...INLINE, gap: SPACE.s },
   text: { flexShrink: 1 },
 }));

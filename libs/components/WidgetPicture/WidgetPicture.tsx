@@ -8,7 +8,7 @@ import type {
 import { isolate } from '../../localization/direction';
 import { CENTRED } from '../../styles/metrics';
 import { WIDGET, type WidgetTextKind } from '../../styles/widget';
-import { Touchable } from '../Touchable/Touchable';
+import { SummaryButton } from '../SummaryButton/SummaryButton';
 import { styles, textStyle } from './style';
 
 function Glyph(props: { glyph: string; size: number; color: string }) {
@@ -65,14 +65,15 @@ export function WidgetPicture({
 
   const stop = (row: WidgetRow, style: ViewStyle, children: ReactNode) =>
     onOpen ? (
-      <Touchable
+      <SummaryButton
         key={row.link}
+        grows={size === 'small'}
         label={row.spoken}
         onPress={() => onOpen(row.link)}
         style={style}
       >
         {children}
-      </Touchable>
+      </SummaryButton>
     ) : (
       <View
         key={row.link}

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HOME_VIEWS } from '../../../libs/common/models/settings';
@@ -63,12 +63,7 @@ export function Browser() {
           <ActiveFilter filter={filter} onChange={setChosen} />
         )}
       </View>
-      <Results
-        view={view}
-        query={useDeferredValue(query)}
-        filter={filter}
-        onClear={clear}
-      />
+      <Results view={view} query={query} filter={filter} onClear={clear} />
       <FilterSheet
         visible={choosing}
         onClose={() => setChoosing(false)}

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../libs/components/Button/Button';
 import { EmptyState } from '../../../libs/components/EmptyState/EmptyState';
 import { useAppSelector } from '../../../libs/redux/hooks';
+import { useOnlineAction } from '../Assistant/Controls/useOnlineAction';
 
 export function NoEvents() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const aiConsent = useAppSelector(state => state.settings.aiConsent);
+  const withAi = useOnlineAction(t('home.addWithAi'));
   return (
     <EmptyState
       icon="hourglass"
@@ -23,7 +25,7 @@ export function NoEvents() {
         <Button
           kind="tinted"
           icon="sparkles"
-          label={t('home.addWithAi')}
+          {...withAi}
           onPress={() => navigation.navigate('Tabs', { screen: 'Assistant' })}
         />
       )}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import {
   countShown,
   type Filter,
@@ -16,10 +16,7 @@ const TYPING_PAUSE_MS = 250;
 /** The events that a search and a filter leave. Near spellings are tried once typing pauses. */
 export function useShown(query: string, filter: Filter) {
   const at = useAt();
-  // Deferred, so that the screen in front paints a change before Home does.
-  const agenda = useDeferredValue(
-    useAppSelector(state => selectAgenda(state, at)),
-  );
+  const agenda = useAppSelector(state => selectAgenda(state, at));
   const exact = useMemo(
     () => narrow(agenda, filter, exactMatcher(query)),
     [agenda, filter, query],

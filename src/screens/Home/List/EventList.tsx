@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 import { GroupCell } from '../../../../libs/components/GroupCell/GroupCell';
 import { LongList } from '../../../../libs/components/LongList/LongList';
 import { SectionTitle } from '../../../../libs/components/SectionTitle/SectionTitle';
@@ -20,12 +20,11 @@ type Line = Section['key'] | AgendaItem;
 
 const isEvent = (line: Line | undefined) => typeof line === 'object';
 const keyOf = (line: Line) => (isEvent(line) ? line.event.id : line);
-const typeOf = (line: Line) => typeof line;
 
 export function EventList({ shown }: { shown: Shown }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const list = useRef<FlashListRef<Line>>(null);
+  const list = useRef<FlatList<Line>>(null);
   useScrollToTop(list);
   const lines = sectionsOf(shown).reduce<Line[]>(
     (all, { key, items }) => all.concat(key, items),
@@ -37,7 +36,6 @@ export function EventList({ shown }: { shown: Shown }) {
       ref={list}
       data={lines}
       keyExtractor={keyOf}
-      getItemType={typeOf}
       ListHeaderComponent={
         <>
           <OnThisDayBanner past={shown.past} />

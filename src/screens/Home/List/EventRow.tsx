@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Divider } from '../../../../libs/components/Divider/Divider';
 import { EventTile } from '../../../../libs/components/EventTile/EventTile';
 import { Label } from '../../../../libs/components/Label/Label';
-import { Touchable } from '../../../../libs/components/Touchable/Touchable';
+import { SummaryButton } from '../../../../libs/components/SummaryButton/SummaryButton';
 import type { AgendaItem } from '../../../../libs/core/agenda/agenda';
 import { useLocale } from '../../../../libs/providers/locale';
 import { ShortCountdown } from '../ShortCountdown';
@@ -15,7 +15,7 @@ export const EventRow = memo(({ item }: { item: AgendaItem }) => {
   const { pair } = useLocale();
   const { countdown, when, age, press } = useLiveItem(item);
   return (
-    <Touchable {...press} style={styles.row} testID="event-row">
+    <SummaryButton {...press} style={styles.row} testID="event-row">
       <Divider inset={66} />
       <EventTile event={item.event} size={40} />
       <View style={styles.texts}>
@@ -29,6 +29,6 @@ export const EventRow = memo(({ item }: { item: AgendaItem }) => {
         </View>
         <ShortCountdown countdown={countdown} />
       </View>
-    </Touchable>
+    </SummaryButton>
   );
 });

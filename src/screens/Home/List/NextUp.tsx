@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { EventBadge } from '../../../../libs/components/EventBadge/EventBadge';
 import { Figures } from '../../../../libs/components/Figures/Figures';
 import { Label } from '../../../../libs/components/Label/Label';
-import { Touchable } from '../../../../libs/components/Touchable/Touchable';
+import { SummaryButton } from '../../../../libs/components/SummaryButton/SummaryButton';
 import type { AgendaItem } from '../../../../libs/core/agenda/agenda';
 import { useTheme } from '../../../../libs/providers/theme';
 import { useLiveItem } from '../useLiveItem';
@@ -15,7 +15,7 @@ export function NextUp({ item }: { item: AgendaItem }) {
   const styles = useStyles();
   const { countdown, when, press } = useLiveItem(item);
   return (
-    <Touchable
+    <SummaryButton
       {...press}
       label={t('home.nextUp', { when: press.label })}
       style={styles.nextUp}
@@ -33,6 +33,6 @@ export function NextUp({ item }: { item: AgendaItem }) {
         </View>
       </View>
       <Figures countdown={countdown} tone="onAccent" />
-    </Touchable>
+    </SummaryButton>
   );
 }

@@ -4,7 +4,7 @@ import type { CalendarSystem } from '../../../../libs/common/models/event';
 import { useEventLook } from '../../../../libs/components/EventTile/useEventLook';
 import { IconTile } from '../../../../libs/components/IconTile/IconTile';
 import { Label } from '../../../../libs/components/Label/Label';
-import { Touchable } from '../../../../libs/components/Touchable/Touchable';
+import { SummaryButton } from '../../../../libs/components/SummaryButton/SummaryButton';
 import type { AgendaItem } from '../../../../libs/core/agenda/agenda';
 import { dayToDate } from '../../../../libs/core/calendar/months';
 import { useLocale } from '../../../../libs/providers/locale';
@@ -26,7 +26,7 @@ export const TimelineRow = memo(({ item, calendar }: TimelineRowProps) => {
   const look = useEventLook(item.event);
   const { countdown, age, press } = useLiveItem(item);
   return (
-    <Touchable {...press} style={styles.stop} testID="event-row">
+    <SummaryButton {...press} grows style={styles.stop} testID="event-row">
       <View style={styles.date}>
         <Label variant="title" weight="heavy" maxFontSizeMultiplier={1.4}>
           {number(dayToDate(calendar, item.day, hijriShift).d)}
@@ -44,19 +44,28 @@ export const TimelineRow = memo(({ item, calendar }: TimelineRowProps) => {
       <View style={styles.card}>
         <IconTile {...look} size={36} />
         <View style={styles.texts}>
-          <Label variant="headline" numberOfLines={2}>
+          <Label variant="headline" numberOfLines={1}>
             {item.event.title}
           </Label>
           <View style={styles.facts}>
-            <ShortCountdown countdown={countdown} />
+            <ShortCountdown
+              countdown={countdown}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            />
             {age && (
-              <Label variant="caption" tone="secondary">
+              <Label
+                variant="caption"
+                tone="secondary"
+                numberOfLines={1}
+                style={styles.texts}
+              >
                 {age}
               </Label>
             )}
           </View>
         </View>
       </View>
-    </Touchable>
+    </SummaryButton>
   );
 });

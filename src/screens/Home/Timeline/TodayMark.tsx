@@ -20,7 +20,12 @@ export function TodayMark({
     <View style={styles.stop} testID="timeline-today">
       <View style={styles.date} />
       <Axis color={useTheme().text} />
-      <Label variant="section" style={styles.today}>
+      <Label
+        variant="section"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.texts}
+      >
         {pair(t('common.today'), dateIn(calendar, today))}
       </Label>
     </View>

@@ -4,12 +4,11 @@ import { INLINE, RADIUS, SPACE } from '../../../../libs/styles/metrics';
 export const useStyles = themedStyles(theme => ({
   banner: { paddingHorizontal: SPACE.l },
   month: { paddingTop: SPACE.s, paddingBottom: 2 },
-  stop: INLINE,
+  stop: { ...INLINE, flexGrow: 1 },
   date: { width: 52, alignItems: 'center' },
   axis: { alignSelf: 'stretch', alignItems: 'center', gap: 3, marginEnd: 10 },
   line: { flex: 1, width: 2, backgroundColor: theme.divider },
   dot: { width: 12, height: 12, borderRadius: RADIUS.round },
-  today: { flex: 1, paddingVertical: SPACE.m },
   card: {
     ...INLINE,
     flex: 1,
@@ -21,5 +20,5 @@ export const useStyles = themedStyles(theme => ({
     backgroundColor: theme.card,
   },
   texts: { flex: 1 },
-  facts: { ...INLINE, flexWrap: 'wrap', columnGap: SPACE.s },
+  facts: { ...INLINE, columnGap: SPACE.s },
 }));

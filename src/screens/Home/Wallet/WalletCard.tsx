@@ -9,7 +9,7 @@ import { EventBadge } from '../../../../libs/components/EventBadge/EventBadge';
 import { useEventLook } from '../../../../libs/components/EventTile/useEventLook';
 import { Figures } from '../../../../libs/components/Figures/Figures';
 import { Label } from '../../../../libs/components/Label/Label';
-import { Touchable } from '../../../../libs/components/Touchable/Touchable';
+import { SummaryButton } from '../../../../libs/components/SummaryButton/SummaryButton';
 import type { AgendaItem } from '../../../../libs/core/agenda/agenda';
 import { useLocale } from '../../../../libs/providers/locale';
 import { ShortCountdown } from '../ShortCountdown';
@@ -61,8 +61,9 @@ export function WalletCard({ item, reachable, place }: WalletCardProps) {
       aria-hidden={!reachable}
       style={[styles.card, { height, zIndex: -index }, placed]}
     >
-      <Touchable
+      <SummaryButton
         {...press}
+        grows
         onPress={reachable ? press.onPress : undefined}
         tabIndex={reachable ? 0 : -1}
         style={styles.face}
@@ -89,7 +90,7 @@ export function WalletCard({ item, reachable, place }: WalletCardProps) {
           </Label>
           <Figures countdown={countdown} tone="onPhoto" />
         </View>
-      </Touchable>
+      </SummaryButton>
     </Animated.View>
   );
 }
