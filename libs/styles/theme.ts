@@ -66,14 +66,15 @@ export const ON_PHOTO = {
 export function createTheme(appearance: Appearance, accentName: Accent) {
   const base = BASES[appearance];
   const accent = ACCENT_COLORS[accentName][appearance];
+  // By day too, the brighter night colours make the cleaner tints.
   const tint = (color: string) =>
-    blend(color, base.dark ? base.card : base.background, 0.14);
+    blend(color, base.dark ? base.card : base.background, 0.17);
   return {
     ...base,
     appearance,
     accent,
-    accentTint: tint(accent),
-    dangerTint: tint(base.danger),
+    accentTint: tint(ACCENT_COLORS[accentName].night),
+    dangerTint: tint(BASES.night.danger),
     scrim: '#00000080',
   };
 }

@@ -15,7 +15,7 @@ export const WIDGET = {
   wallpaper: ['#7EB6C9', '#5B6AAD'],
   moon: { glyph: glyphOf('moon'), size: 28 },
   texts: {
-    figure: { size: 28, weight: 'heavy', color: 'accent' },
+    figure: { size: 26, weight: 'heavy', color: 'accent' },
     title: { size: 15, weight: 'semibold', color: 'text' },
     count: { size: 15, weight: 'semibold', color: 'accent' },
     when: { size: 12, weight: 'regular', color: 'secondary' },

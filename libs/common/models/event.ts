@@ -92,5 +92,8 @@ export type ReminderTiming = Pick<
 /** Values that a new event's editor opens with. */
 export type EventPrefill = Partial<
   Schedule &
-    Pick<EventRecord, 'title' | 'categoryId' | 'icon' | 'place' | 'notes'>
+    Pick<
+      EventRecord,
+      'title' | 'categoryId' | 'icon' | 'place' | 'notes' | 'yearUnknown'
+    >
 >;

@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 import type { Countdown } from '../../core/calendar/countdown';
-import { DURATION_UNITS } from '../../localization/durations';
 import { useLocale } from '../../providers/locale';
 import { Label } from '../Label/Label';
-import { styles } from './style';
+import { Units } from './Units';
 
 interface FiguresProps {
   countdown: Countdown;
@@ -26,18 +25,7 @@ export function Figures({ countdown, tone, variant = 'figure' }: FiguresProps) {
           {t('common.today')}
         </Label>
       ) : (
-        <View style={styles.figures}>
-          {DURATION_UNITS.map(unit => (
-            <View key={unit} style={styles.figure}>
-              <Label variant={variant} tone={tone} tabular>
-                {number(countdown[unit])}
-              </Label>
-              <Label variant="callout" tone={tone} maxFontSizeMultiplier={1.3}>
-                {t(`time.unit.${unit}`, { count: countdown[unit] })}
-              </Label>
-            </View>
-          ))}
-        </View>
+        <Units duration={countdown} tone={tone} variant={variant} />
       )}
     </View>
   );

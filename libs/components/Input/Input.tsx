@@ -35,6 +35,8 @@ export function Input({
       placeholderTextColor={theme.secondary}
       cursorColor={theme.accent}
       maxFontSizeMultiplier={grows}
+      // A long text grows, so that it is the page that scrolls clear of the keyboard.
+      scrollEnabled={props.multiline ? false : undefined}
       {...props}
       style={[
         styles.input,

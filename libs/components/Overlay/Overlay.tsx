@@ -4,8 +4,8 @@ import { type Layer, useLayers } from './OverlayHost';
 
 /**
  * Draws its children in the `OverlayHost`, so they see the app's contexts but
- * not the screen's. They are handed over before paint, which keeps the caret
- * of a controlled text field in place.
+ * not the screen's. They arrive one commit late, so a controlled text field
+ * must keep its state inside the overlay.
  */
 export function Overlay(layer: Layer) {
   const id = useId();

@@ -27,6 +27,6 @@ export const useStyles = themedStyles(theme => ({
   tabTitle: { flex: 1 },
   tabTrailing: { maxWidth: '50%' },
   header: { ...COLUMN, ...INLINE, padding: SPACE.xs },
-  side: { minWidth: TOUCH, maxWidth: '36%' },
+  side: { minWidth: TOUCH, maxWidth: '40%' },
   title: { flex: 1 },
 }));

@@ -49,7 +49,12 @@ export function Segments<Key extends string>({
           style={styles.segment}
           testID={testID}
         >
-          <Label variant="caption" weight="semibold" centred>
+          <Label
+            variant="caption"
+            weight="semibold"
+            centred
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </Label>
         </Touchable>

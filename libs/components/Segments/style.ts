@@ -25,7 +25,6 @@ export const useStyles = themedStyles(theme => ({
     ...CENTRED,
     flex: 1,
     minHeight: TOUCH,
-    paddingHorizontal: SPACE.xs,
     paddingVertical: SPACE.s,
   },
 }));

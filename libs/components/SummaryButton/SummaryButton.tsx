@@ -34,7 +34,13 @@ export function SummaryButton({
         pressed && styles.pressed,
       ]}
     >
-      <View role="group" aria-label={label} style={style} testID={testID}>
+      <View
+        collapsable={false}
+        role="group"
+        aria-label={label}
+        style={style}
+        testID={testID}
+      >
         {children}
       </View>
     </Pressable>

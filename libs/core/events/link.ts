@@ -1,7 +1,6 @@
 import { idSchema } from '../../common/models/fields';
 
-export const LINK_PREFIX = 'daymoon://';
-const EVENT_PREFIX = `${LINK_PREFIX}event/`;
+const EVENT_PREFIX = 'daymoon://event/';
 
 export const eventLink = (id: string) => EVENT_PREFIX + id;
 

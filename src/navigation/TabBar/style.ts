@@ -12,7 +12,14 @@ export const useStyles = themedStyles(theme => ({
     boxShadow: `0 -1px 0 ${theme.divider}`,
   },
   tabs: { ...COLUMN, flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', paddingBottom: SPACE.s },
+  // A long label takes a little from its neighbours.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '22%',
+    alignItems: 'center',
+    paddingBottom: SPACE.s,
+  },
   lift: { marginTop: -4, marginBottom: -12 },
   circle: {
     ...CENTRED,

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { CountdownEvent } from '../../../libs/common/models/event';
-import { Wrap } from '../../../libs/components/Wrap/Wrap';
+import { Button } from '../../../libs/components/Button/Button';
 import { eventRequest } from '../../../libs/redux/ai/requests';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { sendReminderMessage } from '../../../libs/redux/thunks/ai';
-import { AiPill } from './Controls/AiPill';
+import { useOnlineAction } from './Controls/useOnlineAction';
 import { useReview } from './Review/useReview';
 
 interface WriteWithAiProps {
@@ -16,6 +16,7 @@ export function WriteWithAi({ event, onMessage }: WriteWithAiProps) {
   const { t } = useTranslation();
   const consent = useAppSelector(state => state.settings.aiConsent);
   const { review, reviewSheet } = useReview();
+  const action = useOnlineAction(t('ai.write'));
 
   async function write() {
     const message = await review({
@@ -29,15 +30,17 @@ export function WriteWithAi({ event, onMessage }: WriteWithAiProps) {
 
   return (
     consent && (
-      <Wrap>
-        <AiPill
+      <>
+        <Button
+          compact
+          kind="plain"
           icon="sparkles"
-          label={t('ai.write')}
+          {...action}
           onPress={write}
           testID="ai-write"
         />
         {reviewSheet}
-      </Wrap>
+      </>
     )
   );
 }

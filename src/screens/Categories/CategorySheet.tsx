@@ -71,7 +71,7 @@ export function CategorySheet({
       <Field
         icon="pricetag"
         label={t('categories.name')}
-        value={form.name}
+        defaultValue={form.initialName}
         error={form.error}
         returnKeyType="done"
         onChangeText={name => form.edit({ name })}

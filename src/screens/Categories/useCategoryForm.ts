@@ -45,7 +45,7 @@ export function useCategoryForm(existing?: Category) {
   };
 
   return {
-    name: edits.name ?? categoryName(start),
+    initialName: categoryName(start),
     color: category.color,
     error: submitted && problem ? errors[problem] : undefined,
     changed: category.name !== start.name || category.color !== start.color,

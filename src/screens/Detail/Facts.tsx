@@ -1,7 +1,9 @@
 import { Group } from '../../../libs/components/Group/Group';
 import { Row } from '../../../libs/components/Row/Row';
 import type { AgendaItem } from '../../../libs/core/agenda/agenda';
+import { nextOccurrence } from '../../../libs/core/calendar/occurrence';
 import { toInstant, toWallTime } from '../../../libs/core/calendar/zone';
+import { useAt } from '../../../libs/providers/clock';
 import { useLocale } from '../../../libs/providers/locale';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectCategory } from '../../../libs/redux/selectors/events';
@@ -9,20 +11,24 @@ import { SUBJECTS } from '../../../libs/styles/subjects';
 
 export function Facts({ item: { event, day, minute } }: { item: AgendaItem }) {
   const { t, date, time, dateIn, categoryName } = useLocale();
-  const zone = useAppSelector(state => state.device.zone);
+  const at = useAt();
   const category = useAppSelector(state =>
     selectCategory(state, event.categoryId),
   );
-  // On the day that the clocks skip the event's time, it starts later.
-  const start = toWallTime(toInstant(day, minute, zone), zone);
+  const start = nextOccurrence(event, at) ?? toInstant(day, minute, at.zone);
+  const next = toWallTime(start, at.zone);
+  const gregorian = date(next.day, 'full');
   return (
     <Group testID="event-facts">
       <Row
         {...SUBJECTS.gregorian}
-        title={date(day, 'full')}
-        value={event.allDay ? undefined : time(start.minute)}
+        // While an all-day repeat reads "Today", its next date is a later one.
+        title={
+          next.day === day ? gregorian : t('editor.next', { date: gregorian })
+        }
+        value={event.allDay ? undefined : time(next.minute)}
       />
-      <Row {...SUBJECTS.hijri} title={dateIn('hijri', day)} />
+      <Row {...SUBJECTS.hijri} title={dateIn('hijri', next.day)} />
       {event.repeat !== 'none' && (
         <Row
           {...SUBJECTS.repeat}

@@ -39,6 +39,7 @@ export function ChecklistSection() {
                 value={field.value}
                 onChangeText={field.onChange}
                 enterKeyHint="next"
+                submitBehavior={field.value === '' ? 'blurAndSubmit' : 'submit'}
                 onSubmitEditing={() => field.value !== '' && addAt(index + 1)}
                 trailing={
                   <IconButton

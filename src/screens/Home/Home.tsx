@@ -14,7 +14,12 @@ function TodaysDate() {
   const { pair, date, dateIn } = useLocale();
   const today = todayOf(useAt());
   return (
-    <Label variant="caption" tone="secondary" testID="today">
+    <Label
+      variant="caption"
+      tone="secondary"
+      maxFontSizeMultiplier={1.3}
+      testID="today"
+    >
       {pair(date(today, 'heading'), dateIn('hijri', today))}
     </Label>
   );

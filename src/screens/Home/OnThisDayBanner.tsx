@@ -39,8 +39,15 @@ export function OnThisDayBanner({ past }: { past: AgendaItem[] }) {
     >
       <Icon name="time" color={theme.accent} size={22} />
       <View style={styles.grow}>
-        <Label variant="section">{t('onThisDay.title')}</Label>
-        <Label variant="section" weight="regular" numberOfLines={3}>
+        <Label variant="section" maxFontSizeMultiplier={1.4}>
+          {t('onThisDay.title')}
+        </Label>
+        <Label
+          variant="section"
+          maxFontSizeMultiplier={1.4}
+          weight="regular"
+          numberOfLines={3}
+        >
           {text}
         </Label>
       </View>

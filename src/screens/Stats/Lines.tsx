@@ -26,7 +26,11 @@ export function Lines({ items }: { items: ChartItem[] }) {
           aria-label={spoken}
           style={styles.line}
         >
-          <Label variant="caption" style={styles.lineName}>
+          <Label
+            variant="caption"
+            maxFontSizeMultiplier={1.4}
+            style={styles.lineName}
+          >
             {name}
           </Label>
           <View style={styles.track}>

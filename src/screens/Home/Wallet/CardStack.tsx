@@ -18,8 +18,9 @@ export function CardStack({ cards }: { cards: AgendaItem[] }) {
     cards.length,
   );
 
-  const strip = STRIP * Math.max(1, fontScale * 0.7);
-  const fitting = Math.floor((room - CARD_HEIGHT.least - strip) / strip) + 1;
+  const scale = Math.max(1, fontScale * 0.7);
+  const strip = STRIP * scale;
+  const fitting = Math.floor((room - CARD_HEIGHT.least * scale) / strip);
   const behind = Math.max(0, Math.min(fitting, cards.length - 1));
   const height = Math.min(room - behind * strip, CARD_HEIGHT.most);
   const first = Math.max(0, front - 1);
@@ -40,6 +41,7 @@ export function CardStack({ cards }: { cards: AgendaItem[] }) {
               <WalletCard
                 key={item.event.id}
                 item={item}
+                inFront={index === front}
                 reachable={
                   !dragging && index >= front && index <= front + behind
                 }
@@ -56,9 +58,14 @@ export function CardStack({ cards }: { cards: AgendaItem[] }) {
           disabled={front === 0}
           onPress={() => show(front - 1)}
         />
-        <Label aria-live="polite" variant="caption" tone="secondary" tabular>
-          {t('home.cardPosition', { position: front + 1, total: cards.length })}
-        </Label>
+        <View aria-live="polite">
+          <Label variant="caption" tone="secondary" tabular>
+            {t('home.cardPosition', {
+              position: front + 1,
+              total: cards.length,
+            })}
+          </Label>
+        </View>
         <IconButton
           icon="chevron-forward"
           label={t('home.nextCard')}

@@ -18,6 +18,7 @@ import { styles } from './style';
 
 interface WalletCardProps {
   item: AgendaItem;
+  inFront: boolean;
   /** False while it is out of sight or being dragged. */
   reachable: boolean;
   place: {
@@ -31,7 +32,12 @@ interface WalletCardProps {
   };
 }
 
-export function WalletCard({ item, reachable, place }: WalletCardProps) {
+export function WalletCard({
+  item,
+  inFront,
+  reachable,
+  place,
+}: WalletCardProps) {
   const { index, position, behind, strip, height } = place;
   const { event } = item;
   const { pair } = useLocale();
@@ -52,9 +58,6 @@ export function WalletCard({ item, reachable, place }: WalletCardProps) {
       transform: [{ translateY: behind * strip - depth * step }],
     };
   });
-  const onlyBehind = useAnimatedStyle(() => ({
-    opacity: interpolate(index - position.value, [0, 1], [0, 1], 'clamp'),
-  }));
 
   return (
     <Animated.View
@@ -80,9 +83,13 @@ export function WalletCard({ item, reachable, place }: WalletCardProps) {
           >
             {event.title}
           </Label>
-          <Animated.View style={[styles.short, onlyBehind]}>
-            <ShortCountdown countdown={countdown} tone="onPhoto" />
-          </Animated.View>
+          {!inFront && (
+            <ShortCountdown
+              countdown={countdown}
+              tone="onPhoto"
+              style={styles.short}
+            />
+          )}
         </View>
         <View>
           <Label variant="callout" tone="onPhoto" maxFontSizeMultiplier={1.3}>

@@ -3,7 +3,7 @@ import { INLINE, RADIUS, SPACE } from '../../../../libs/styles/metrics';
 
 /** How much of a card shows behind the one in front of it. */
 export const STRIP = 64;
-export const CARD_HEIGHT = { least: 200, most: 280 };
+export const CARD_HEIGHT = { least: 180, most: 280 };
 
 export const styles = StyleSheet.create({
   wallet: { flex: 1, paddingHorizontal: SPACE.l, paddingBottom: SPACE.xs },
