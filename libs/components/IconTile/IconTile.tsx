@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { CENTRED } from '../../styles/metrics';
 import { ON_PHOTO } from '../../styles/theme';
@@ -11,7 +12,7 @@ interface IconTileProps {
   round?: boolean;
 }
 
-export function IconTile({
+export const IconTile = memo(function Tile({
   icon,
   color,
   iconColor = ON_PHOTO.text,
@@ -29,4 +30,4 @@ export function IconTile({
       <Icon name={icon} color={iconColor} size={Math.round(size * 0.56)} />
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useLocale } from '../../providers/locale';
 import {
@@ -17,7 +18,7 @@ export interface LabelProps extends TextProps {
 }
 
 /** All text, in the language's typeface and direction. */
-export function Label({
+export const Label = memo(function LabelText({
   variant = 'body',
   tone = 'text',
   weight,
@@ -44,4 +45,4 @@ export function Label({
       {typeof children === 'string' ? locale.isolate(children) : children}
     </Text>
   );
-}
+});

@@ -1,8 +1,9 @@
 import type { CountdownEvent } from '../../common/models/event';
 import { currentOccurrence, type Occurrence } from '../calendar/occurrence';
 import { type At, todayOf, toInstant } from '../calendar/zone';
+import { changedPart } from '../events/changedPart';
 import { soonestFirst } from './soonestFirst';
-import { amendSorted, changedPart, type Compare } from './sortedList';
+import { amendSorted, type Compare } from './sortedList';
 
 export interface AgendaItem extends Occurrence {
   event: CountdownEvent;

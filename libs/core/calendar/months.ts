@@ -1,4 +1,5 @@
 import { CalendarDate, IslamicUmalquraCalendar } from '@internationalized/date';
+import { LIMITS } from '../../common/limits';
 import type { CalendarSystem, Ymd } from '../../common/models/event';
 import { type Day, gregorianToDay } from './days';
 
@@ -15,15 +16,10 @@ function tabulate(
   meanLength: number,
   indexAtEpoch: number,
 ): Months {
-  const starts = new Map<number, Day>();
-  const start = (index: number) => {
-    let day = starts.get(index);
-    if (day === undefined) {
-      day = firstDay(Math.floor(index / 12), (index % 12) + 1);
-      starts.set(index, day);
-    }
-    return day;
-  };
+  // Filled as months are asked for. Indexing costs far less than a Map without a JIT.
+  const starts = new Int32Array(monthIndex(LIMITS.lastYear + 2, 1));
+  const start = (index: number) =>
+    (starts[index] ||= firstDay(Math.floor(index / 12), (index % 12) + 1));
   const indexAt = (day: Day) => {
     // The mean length finds the month or a neighbour of it.
     const guess = indexAtEpoch + Math.round(day / meanLength);

@@ -34,13 +34,13 @@ function offsetReader(zone: string) {
 
 function cachedOffsets(zone: string) {
   const read = offsetReader(zone);
-  const spans = new Map<number, Span>();
+  const spans: Record<number, Span | undefined> = {};
 
   function measure(index: number): Span {
     let from = index * SPAN;
     let changeAt = from + SPAN;
-    const before = spans.get(index - 1)?.after ?? read(from);
-    const after = spans.get(index + 1)?.before ?? read(changeAt);
+    const before = spans[index - 1]?.after ?? read(from);
+    const after = spans[index + 1]?.before ?? read(changeAt);
     while (before !== after && changeAt - from > SECOND) {
       const middle = Math.floor((from + changeAt) / 2 / SECOND) * SECOND;
       if (read(middle) === before) {
@@ -49,30 +49,22 @@ function cachedOffsets(zone: string) {
         changeAt = middle;
       }
     }
-    const span = { before, changeAt, after };
-    spans.set(index, span);
-    return span;
+    return { before, changeAt, after };
   }
 
   return (instant: number) => {
     const index = Math.floor(instant / SPAN);
-    const span = spans.get(index) ?? measure(index);
+    const span = (spans[index] ??= measure(index));
     return instant < span.changeAt ? span.before : span.after;
   };
 }
 
-const zones = new Map<string, (instant: number) => number>();
+const zones: Record<string, (instant: number) => number> = Object.create(null);
 
 /**
  * The zone's offset from UTC at an instant, in milliseconds. It never reads
  * local `Date` fields, which Hermes keeps in the zone that it started in.
  * Throws a RangeError for a name that `Intl` does not know.
  */
-export function offsetsOf(zone: string) {
-  let offsets = zones.get(zone);
-  if (!offsets) {
-    offsets = cachedOffsets(zone);
-    zones.set(zone, offsets);
-  }
-  return offsets;
-}
+export const offsetsOf = (zone: string) =>
+  (zones[zone] ??= cachedOffsets(zone));

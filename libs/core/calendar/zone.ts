@@ -33,8 +33,25 @@ export function resolveWall(wall: number, zone: string): number {
   return wall - (offsetAt(wall - after) === after ? after : before);
 }
 
-export const toInstant = (day: Day, minute: number, zone: string) =>
-  resolveWall(day * DAY + minute * MINUTE, zone);
+/** When a day starts, or false when the clocks change on or beside it. */
+function steadyStart(day: Day, zone: string) {
+  const offsetAt = offsetsOf(zone);
+  const offset = offsetAt((day - 1) * DAY);
+  return offset === offsetAt((day + 2) * DAY) && day * DAY - offset;
+}
+
+const steadyStarts: Record<string, Record<Day, number | false>> = Object.create(
+  null,
+);
+
+/** `minute` is within the day. */
+export function toInstant(day: Day, minute: number, zone: string) {
+  const starts = (steadyStarts[zone] ??= {});
+  const start = (starts[day] ??= steadyStart(day, zone));
+  return start === false
+    ? resolveWall(day * DAY + minute * MINUTE, zone)
+    : start + minute * MINUTE;
+}
 
 export function toWallTime(instant: number, zone: string): WallTime {
   const wall = instant + offsetsOf(zone)(instant);
@@ -42,5 +59,12 @@ export function toWallTime(instant: number, zone: string): WallTime {
   return { day, minute: Math.floor((wall - day * DAY) / MINUTE) };
 }
 
-export const todayOf = ({ now, zone }: At): Day =>
-  Math.floor((now + offsetsOf(zone)(now)) / DAY);
+let lastAsked = { now: NaN, zone: '', today: 0 };
+
+/** A pass over the events asks this for each of them, so the last answer is kept. */
+export function todayOf({ now, zone }: At): Day {
+  if (now !== lastAsked.now || zone !== lastAsked.zone) {
+    lastAsked = { now, zone, today: toWallTime(now, zone).day };
+  }
+  return lastAsked.today;
+}

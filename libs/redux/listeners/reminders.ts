@@ -7,6 +7,7 @@ import {
   notificationWording,
 } from '../../localization/notifications';
 import { selectAt, selectLocale } from '../selectors/context';
+import { selectEventsIgnoringTicks } from '../selectors/events';
 import { snoozesKept } from '../slices/alarms';
 import { alarmsChecked } from '../slices/permissions';
 import { readNotificationPermissions } from '../thunks/notifications';
@@ -58,7 +59,7 @@ async function inTurn<Item>(
 
 export const remindersListener: Listener = {
   inputs: state => [
-    state.events,
+    selectEventsIgnoringTicks(state),
     state.alarms.snoozes,
     state.settings.hijriShift,
     selectLocale(state),

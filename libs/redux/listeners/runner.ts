@@ -44,7 +44,10 @@ function follow(store: Host, listener: Listener) {
 
   store.subscribe(() => {
     if (!running && timer === undefined && isDue()) {
-      timer = setTimeout(runNow, DELAY_MS);
+      // The delay starts once the render that the change set off is over.
+      timer = setTimeout(() => {
+        timer = setTimeout(runNow, DELAY_MS);
+      }, 0);
     }
   });
 

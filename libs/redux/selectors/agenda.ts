@@ -4,6 +4,7 @@ import { orderFor } from '../../core/agenda/order';
 import type { At } from '../../core/calendar/zone';
 import type { RootState } from '../root';
 import { selectLocale } from './context';
+import { selectEventsIgnoringTicks } from './events';
 
 const selectOrder = createSelector(
   [
@@ -18,4 +19,9 @@ let last: Agenda | undefined;
 
 /** Keeps its identity until an event changes or an occurrence ends. */
 export const selectAgenda = (state: RootState, at: At) =>
-  (last = buildAgenda(state.events, at, selectOrder(state), last));
+  (last = buildAgenda(
+    selectEventsIgnoringTicks(state),
+    at,
+    selectOrder(state),
+    last,
+  ));

@@ -17,6 +17,7 @@ import { ON_PHOTO, TILES } from '../../styles/theme';
 import { widgetPalette } from '../../styles/widget';
 import type { RootState } from '../root';
 import { selectLocale } from './context';
+import { selectEventsIgnoringTicks } from './events';
 
 interface WidgetSources {
   events: readonly EventRecord[];
@@ -121,7 +122,7 @@ export function makeWidgetData(sources: WidgetSources, at: At): WidgetData {
 /** Keeps its identity until something that a widget may show changes. */
 export const selectWidgetSources = createSelector(
   [
-    (state: RootState) => state.events,
+    selectEventsIgnoringTicks,
     (state: RootState) => state.categories,
     (state: RootState) => state.settings.accent,
     // It changes with the Hijri correction too.

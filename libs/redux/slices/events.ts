@@ -31,9 +31,14 @@ export const eventsSlice = createSlice({
   initialState: [] as Events,
   reducers: {
     eventsAdded: plain((events, added: Events) => events.concat(added)),
-    eventChanged: plain((events, changed: CountdownEvent) =>
-      events.map(event => (event.id === changed.id ? changed : event)),
-    ),
+    eventChanged: plain((events, changed: CountdownEvent) => {
+      const result = [...events];
+      const index = result.findIndex(({ id }) => id === changed.id);
+      if (index >= 0) {
+        result[index] = changed;
+      }
+      return result;
+    }),
     eventDeleted: plain((events, id: string) =>
       events.filter(event => event.id !== id),
     ),

@@ -1,8 +1,14 @@
 import { aChecklistItem, anEvent, NOW } from '../../../test/support/records';
 import { createTestStore } from '../../../test/support/store';
 import { LIMITS } from '../../common/limits';
+import { selectEventsIgnoringTicks } from '../selectors/events';
 import { calendarLinksSet } from '../slices/events';
-import { addEvents, duplicateEvent, tickChecklistItem } from './events';
+import {
+  addEvents,
+  changeEvent,
+  duplicateEvent,
+  tickChecklistItem,
+} from './events';
 
 test('a tick moves updatedAt on, even with the clock set back', async () => {
   const event = anEvent({ checklist: [aChecklistItem()] });
@@ -16,6 +22,18 @@ test('a tick moves updatedAt on, even with the clock set back', async () => {
   const [ticked] = store.getState().events;
   expect(ticked.checklist[0].done).toBe(true);
   expect(Date.parse(ticked.updatedAt)).toBeGreaterThan(NOW);
+});
+
+test('a tick sets off no replanning, and any other change does', async () => {
+  const event = anEvent({ checklist: [aChecklistItem()] });
+  const { store } = await createTestStore({ events: [anEvent(), event] });
+  const before = selectEventsIgnoringTicks(store.getState());
+  await store.dispatch(tickChecklistItem(event.checklist[0], true));
+  expect(selectEventsIgnoringTicks(store.getState())).toBe(before);
+  await store.dispatch(changeEvent(event.id, () => ({ pinned: true })));
+  expect(selectEventsIgnoringTicks(store.getState())).toBe(
+    store.getState().events,
+  );
 });
 
 test('calendar bookkeeping leaves updatedAt alone', async () => {

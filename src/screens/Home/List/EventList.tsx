@@ -2,7 +2,6 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
-import { GroupCell } from '../../../../libs/components/GroupCell/GroupCell';
 import { LongList } from '../../../../libs/components/LongList/LongList';
 import { SectionTitle } from '../../../../libs/components/SectionTitle/SectionTitle';
 import type { AgendaItem } from '../../../../libs/core/agenda/agenda';
@@ -44,12 +43,11 @@ export function EventList({ shown }: { shown: Shown }) {
       }
       renderItem={({ item, index }) =>
         isEvent(item) ? (
-          <GroupCell
+          <EventRow
+            item={item}
             first={!isEvent(lines[index - 1])}
             last={!isEvent(lines[index + 1])}
-          >
-            <EventRow item={item} />
-          </GroupCell>
+          />
         ) : (
           <SectionTitle style={styles.section}>
             {t(`home.sections.${item}`)}
