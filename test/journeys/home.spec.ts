@@ -44,6 +44,14 @@ test('a filter and a search narrow all three views together', async ({
   await expect(shown(page, 'event-row')).toHaveCount(3);
 });
 
+test('a link closes the sheet that was open', async ({ app, page }) => {
+  await app.open({ events });
+  await tap(page, 'filter');
+  await app.openEvent(events[1].id);
+  await expect(page.getByRole('heading', { name: 'Maths exam' })).toBeVisible();
+  await expect(page.getByTestId('filter-done')).toHaveCount(0);
+});
+
 test('near spellings show only when nothing matches exactly', async ({
   app,
   page,

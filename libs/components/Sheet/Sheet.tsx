@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
 import { useDialog } from '../Dialog/useDialog';
 import { Overlay } from '../Overlay/Overlay';
 import type { SheetProps } from './props';
@@ -17,6 +18,10 @@ export function Sheet(props: SheetProps) {
   if (visible !== opening.visible) {
     setOpening({ visible, serial: opening.serial + Number(visible) });
   }
+
+  // A notification or a link can bring another screen up under the sheet.
+  const screen = useContext(NavigationContext);
+  useEffect(() => (visible ? screen?.addListener('blur', dismiss) : undefined));
 
   async function dismiss() {
     if (!dirty || (await dialog.confirmDiscard())) {
