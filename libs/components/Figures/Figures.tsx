@@ -12,7 +12,7 @@ interface FiguresProps {
 
 /** The large countdown: days, hours and minutes, each with its unit. */
 export function Figures({ countdown, tone, variant = 'figure' }: FiguresProps) {
-  const { t, number, spokenCountdown } = useLocale();
+  const { t, spokenCountdown } = useLocale();
   return (
     <View accessible role="timer" aria-label={spokenCountdown(countdown)}>
       {countdown.kind === 'elapsed' && (
