@@ -38,5 +38,3 @@ export function createDocumentsStandIn(
     },
   };
 }
-
-export type DocumentsStandIn = ReturnType<typeof createDocumentsStandIn>;

@@ -58,5 +58,3 @@ export function createImagesStandIn(
     },
   };
 }
-
-export type ImagesStandIn = ReturnType<typeof createImagesStandIn>;

@@ -42,5 +42,3 @@ export function createShareStandIn(
     },
   };
 }
-
-export type ShareStandIn = ReturnType<typeof createShareStandIn>;

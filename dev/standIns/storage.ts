@@ -14,9 +14,7 @@ const isTooLarge = (value: string | null) =>
   value.length * 3 > READ_LIMIT_BYTES &&
   new TextEncoder().encode(value).length > READ_LIMIT_BYTES;
 
-export const memoryBackend = (
-  values = new Map<string, string>(),
-): StorageBackend => ({
+const memoryBackend = (values = new Map<string, string>()): StorageBackend => ({
   keys: async () => [...values.keys()],
   getMany: async keys => keys.map(key => values.get(key) ?? null),
   setMany: async entries =>
@@ -109,5 +107,3 @@ export function createStorageStandIn(backend = memoryBackend()) {
     holdWrites: writes.close,
   };
 }
-
-export type StorageStandIn = ReturnType<typeof createStorageStandIn>;

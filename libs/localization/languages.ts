@@ -52,7 +52,7 @@ export const LANGUAGES: Record<LanguageCode, Language> = {
 const RETIRED_CODES: Record<string, string> = { iw: 'he', in: 'id' };
 
 /** The app's language for one of the phone's tags, if it has one. */
-export function languageOfTag(tag: string): LanguageCode | undefined {
+function languageOfTag(tag: string): LanguageCode | undefined {
   const [base] = tag.split('-');
   if (base === 'zh') {
     return /^zh-(Hant|TW|HK|MO)/.test(tag) ? 'zh-Hant' : 'zh-Hans';

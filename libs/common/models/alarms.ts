@@ -4,7 +4,7 @@ import { idSchema } from './fields';
 export const SNOOZE_MINUTES = [10, 60] as const;
 
 /** One ringing of one reminder. */
-export const ringSchema = z.object({
+const ringSchema = z.object({
   eventId: idSchema,
   reminderId: idSchema,
   /**

@@ -26,7 +26,7 @@ export const apiKeySchema = z.string().regex(/^[!-~]{1,1000}$/);
 
 const modelOverridesSchema = z.partialRecord(z.enum(MODEL_JOBS), modelIdSchema);
 
-export const chatMessageSchema = z.object({
+const chatMessageSchema = z.object({
   id: idSchema,
   role: z.enum(['user', 'assistant']),
   text: z.string(),
