@@ -17,6 +17,7 @@ test('a fresh install leads through onboarding to an empty Home', async ({
 
   await app.restart();
   await expect(page.getByText('No events yet')).toBeVisible();
+  await app.settle();
   expect(await app.state()).toMatchObject({
     events: [],
     settings: { theme: 'night', defaultCalendar: 'hijri' },
