@@ -56,6 +56,8 @@ export const TILES = {
   slate: '#5F6B7A',
 } as const;
 
+export const NO_CATEGORY_COLOR = TILES.teal;
+
 /** What lies on photos and coloured cards, the same by day and by night. */
 export const ON_PHOTO = {
   text: '#FFFFFF',

@@ -1,7 +1,7 @@
 import type { EventRecord } from '../../common/models/event';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCategory } from '../../redux/selectors/events';
-import { TILES } from '../../styles/theme';
+import { NO_CATEGORY_COLOR } from '../../styles/theme';
 import { knownIcon } from '../../styles/icons';
 
 export type EventLookSource = Pick<EventRecord, 'icon' | 'categoryId'>;
@@ -11,5 +11,5 @@ export function useEventLook({ icon, categoryId }: EventLookSource) {
   const color = useAppSelector(
     state => selectCategory(state, categoryId)?.color,
   );
-  return { icon: knownIcon(icon), color: color ?? TILES.teal };
+  return { icon: knownIcon(icon), color: color ?? NO_CATEGORY_COLOR };
 }

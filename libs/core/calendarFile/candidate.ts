@@ -1,10 +1,10 @@
 import { LIMITS } from '../../common/limits';
 import {
-  BUILT_IN_CATEGORIES,
   builtInKeyOf,
   type Category,
+  suggestedIcon,
 } from '../../common/models/category';
-import { type CountdownEvent, DEFAULT_ICON } from '../../common/models/event';
+import type { CountdownEvent } from '../../common/models/event';
 import { createEvent } from '../events/create';
 import { clip } from '../text/clip';
 import type { Candidate, Change, Reading } from './entry';
@@ -28,7 +28,7 @@ function filingsByName(categories: Category[]) {
   >();
   for (const { id, name } of categories) {
     const key = builtInKeyOf(id);
-    const icon = key ? BUILT_IN_CATEGORIES[key].icon : DEFAULT_ICON;
+    const icon = suggestedIcon(id);
     for (const alias of key ? [name, key, singular(key)] : [name]) {
       filings.set(alias.toLowerCase(), { categoryId: id, icon });
     }

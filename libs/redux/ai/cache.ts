@@ -7,7 +7,3 @@ export async function newCachePath(files: FileStore, extension: string) {
   await files.makeDir(aiCacheDir(files));
   return `${aiCacheDir(files)}/${uuid()}.${extension}`;
 }
-
-/** What can't be removed now goes with its folder on the next start. */
-export const removeQuietly = (files: FileStore, path: string) =>
-  files.remove(path).catch(() => {});

@@ -13,7 +13,7 @@ import { eventLink } from '../../core/events/link';
 import { outlookOf } from '../../core/widgets/outlook';
 import type { Locale } from '../../localization/locale';
 import { glyphOf } from '../../styles/icons';
-import { ON_PHOTO, TILES } from '../../styles/theme';
+import { ON_PHOTO, NO_CATEGORY_COLOR } from '../../styles/theme';
 import { widgetPalette } from '../../styles/widget';
 import type { RootState } from '../root';
 import { selectLocale } from './context';
@@ -58,7 +58,7 @@ function createTiles(categories: readonly Category[]) {
   const indexes = new Map<string, number>();
 
   function tileOf({ icon, categoryId }: EventRecord) {
-    const background = colors.get(categoryId) ?? TILES.teal;
+    const background = colors.get(categoryId) ?? NO_CATEGORY_COLOR;
     const look = `${background} ${icon}`;
     const index =
       indexes.get(look) ??

@@ -2,7 +2,8 @@ import { LIMITS } from '../../common/limits';
 import type { Recording } from '../../common/models/aiRequest';
 import { AI_LIMITS } from '../../common/models/assistant';
 import type { ImageSource } from '../../common/services/images';
-import { newCachePath, removeQuietly } from '../ai/cache';
+import { newCachePath } from '../ai/cache';
+import { removeQuietly } from '../removeQuietly';
 import type { AppThunk } from '../types';
 
 type Unfinished = 'cancelled' | 'denied' | 'failed';

@@ -3,7 +3,8 @@ import {
   type KeyedProvider,
 } from '../../common/models/assistant';
 import type { Unsubscribe } from '../../common/services/system';
-import { aiCacheDir, removeQuietly } from '../ai/cache';
+import { aiCacheDir } from '../ai/cache';
+import { removeQuietly } from '../removeQuietly';
 import { connectionChanged, readinessRead } from '../slices/aiStatus';
 import type { AppThunk } from '../types';
 

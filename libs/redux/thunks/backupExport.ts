@@ -9,6 +9,7 @@ import { JSON_NAME, PHOTO_FOLDER, readLayout } from '../../core/backup/layout';
 import { checkLimit } from '../../core/backup/limits';
 import { dateText } from '../../core/calendar/wallText';
 import { todayOf } from '../../core/calendar/zone';
+import { removeQuietly } from '../removeQuietly';
 import { selectAt } from '../selectors/context';
 import { backupMade } from '../slices/progress';
 import type { AppThunk } from '../types';
@@ -17,7 +18,6 @@ import {
   failureOf,
   requireSpace,
   stretch,
-  tidy,
 } from './backupSteps';
 import { holdPhotos, photoDir, photoPath, releasePhotos } from './photos';
 
@@ -92,6 +92,6 @@ export const exportBackup =
     } finally {
       dispatch(releasePhotos(photos));
       // The app that was chosen may still be reading the zip.
-      await tidy(files, shared ? contents : dir);
+      await removeQuietly(files, shared ? contents : dir);
     }
   };

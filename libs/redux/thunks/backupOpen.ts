@@ -6,13 +6,13 @@ import { readLayout } from '../../core/backup/layout';
 import { checkLimit } from '../../core/backup/limits';
 import { BackupError } from '../../core/backup/problem';
 import { readBackup } from '../../core/backup/read';
+import { removeQuietly } from '../removeQuietly';
 import type { AppThunk } from '../types';
 import {
   type BackupFailure,
   failureOf,
   requireSpace,
   stretch,
-  tidy,
 } from './backupSteps';
 
 /** A backup that is unpacked and valid, and has changed nothing yet. */
@@ -75,7 +75,7 @@ async function unpack(
 export const closeBackup =
   (): AppThunk<Promise<void>> =>
   (_, __, { services: { files } }) =>
-    tidy(files, importDir(files));
+    removeQuietly(files, importDir(files));
 
 /** Has the user pick a file, and checks all of it. */
 export const openBackup =
@@ -110,7 +110,7 @@ export const openBackup =
       return failure;
     } finally {
       if (copy) {
-        await tidy(files, copy);
+        await removeQuietly(files, copy);
       }
     }
   };

@@ -22,10 +22,6 @@ export async function requireSpace(files: FileStore, bytes: number) {
   }
 }
 
-/** What is left stays in the cache, until the next backup or the system clears it. */
-export const tidy = (files: FileStore, path: string) =>
-  files.remove(path).catch(() => {});
-
 /** Names the cause of an error. `otherwise` is what the failing step suggests. */
 export async function failureOf(
   error: unknown,

@@ -6,6 +6,7 @@ import {
   type Skipped,
 } from '../../core/calendarFile/entry';
 import { readEntries } from '../../core/calendarFile/read';
+import { removeQuietly } from '../removeQuietly';
 import { selectAt, selectLocale } from '../selectors/context';
 import type { AppThunk } from '../types';
 
@@ -69,8 +70,7 @@ export const previewCalendarFile =
     } catch {
       return 'unreadable';
     } finally {
-      // A copy that stays is in the cache folder, which the system clears.
-      await files.remove(path).catch(() => {});
+      await removeQuietly(files, path);
     }
     return candidates.length + skipped.length === 0
       ? 'noEntries'
